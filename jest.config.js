@@ -1,0 +1,22 @@
+const ESM_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'kdbush',
+  'react-error-boundary',
+  'react-native',
+  'react-redux',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { DeviceServices } from './services';
+
+export const [DeviceContext, useDevice] =
+  createRequiredContext<DeviceServices>('DeviceContext');
