@@ -1,0 +1,29 @@
+"""The development application: `flask --app dev.app …` finds `create_app` here."""
+
+from collections.abc import Callable
+from datetime import datetime
+
+from flask import Flask
+from flask_cors import CORS
+
+import hereabouts.app
+from dev.settings import STATE_DIRECTORY, DevelopmentSettings
+from dev.stand_ins import RecordingPushGateway
+from hereabouts.core.integrations import Integrations, read_system_clock
+from hereabouts.core.storage import DirectoryStorage
+from hereabouts.settings import Settings
+
+
+def create_app(
+    settings: Settings | None = None, clock: Callable[[], datetime] = read_system_clock
+) -> Flask:
+    settings = settings or DevelopmentSettings()
+    integrations = Integrations(
+        media_storage=DirectoryStorage(settings.media_directory),
+        push_gateway=RecordingPushGateway(STATE_DIRECTORY / "pushes.jsonl"),
+        clock=clock,
+    )
+    app = hereabouts.app.create_app(settings, integrations)
+    # The browser preview has another origin; the phone app needs no CORS.
+    CORS(app, expose_headers=["Retry-After"], max_age=3600)
+    return app

@@ -1,0 +1,50 @@
+from datetime import timedelta
+
+from flask import Flask
+from werkzeug.utils import import_string
+
+from hereabouts.auth.guard import authenticate_request
+from hereabouts.auth.sockets import register_socket_handlers
+from hereabouts.core.api import JSON_BODY_MAX_BYTES
+from hereabouts.core.database import configure_database
+from hereabouts.core.errors import configure_error_handling
+from hereabouts.core.integrations import Integrations
+from hereabouts.core.jobs import configure_jobs
+from hereabouts.core.rate_limits import configure_rate_limits
+from hereabouts.core.realtime import configure_realtime
+from hereabouts.settings import Settings
+
+BLUEPRINT_MODULES = [
+    "hereabouts.core.routes",
+    "hereabouts.auth.routes",
+    "hereabouts.users.routes",
+    "hereabouts.spots.routes",
+]
+
+TASK_MODULES = [
+    "hereabouts.core.tasks",
+    "hereabouts.auth.tasks",
+]
+
+PERIODIC_TASK_INTERVALS = {
+    "core.republish_overdue_jobs": timedelta(seconds=15),
+    "auth.delete_expired_credentials": timedelta(minutes=10),
+}
+
+
+def create_app(settings: Settings, integrations: Integrations) -> Flask:
+    app = Flask(__name__, static_folder=None)
+    app.config["MAX_CONTENT_LENGTH"] = JSON_BODY_MAX_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["integrations"] = integrations
+
+    configure_error_handling(app)
+    configure_database(app, settings)
+    configure_rate_limits(app, settings)
+    register_socket_handlers(configure_realtime(app, settings))
+    configure_jobs(app, settings, TASK_MODULES, PERIODIC_TASK_INTERVALS)
+
+    app.before_request(authenticate_request)
+    for module_name in BLUEPRINT_MODULES:
+        app.register_blueprint(import_string(f"{module_name}:blueprint"))
+    return app

@@ -1,0 +1,35 @@
+from typing import Annotated, Any
+
+from pydantic import BeforeValidator, EmailStr, StringConstraints
+
+from hereabouts.core.schemas import Schema
+from hereabouts.users.schemas import OwnUserSchema
+
+
+def normalize_email(value: Any) -> Any:
+    return value.strip().lower() if isinstance(value, str) else value
+
+
+def remove_code_separators(value: Any) -> Any:
+    return "".join(value.replace("-", " ").split()) if isinstance(value, str) else value
+
+
+EmailAddress = Annotated[EmailStr, BeforeValidator(normalize_email)]
+Code = Annotated[
+    str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(remove_code_separators)
+]
+
+
+class CodeRequest(Schema):
+    email: EmailAddress
+
+
+class CodeVerificationRequest(CodeRequest):
+    code: Code
+
+
+class SignInSchema(Schema):
+    """`user` is null before profile setup."""
+
+    token: str
+    user: OwnUserSchema | None

@@ -1,0 +1,16 @@
+from celery import shared_task
+
+from hereabouts.auth import codes, sign_ins
+from hereabouts.auth.models import SignIn
+from hereabouts.core.context import get_current_time
+
+
+@shared_task(name="auth.disconnect_sockets")
+def disconnect_sockets(*socket_ids: str) -> None:
+    sign_ins.disconnect_sockets(*socket_ids)
+
+
+@shared_task(name="auth.delete_expired_credentials")
+def delete_expired_credentials() -> None:
+    codes.delete_expired_codes()
+    sign_ins.revoke_sign_ins(SignIn.expires_at <= get_current_time())

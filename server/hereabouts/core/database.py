@@ -1,0 +1,75 @@
+"""The database session and the transaction boundary.
+
+Services do not commit. A request commits when its status is below 400, and a job when it returns.
+"""
+
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+from pathlib import Path
+from typing import Any, ClassVar
+
+from flask import Flask, Response
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase
+
+from hereabouts.settings import Settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, values_callable=lambda members: [str(item) for item in members]),
+    }
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_engine_url(settings: Settings) -> URL:
+    return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` until the current transaction has committed."""
+    db.session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit_transaction() -> None:
+    callbacks = db.session.info.pop("after_commit", [])
+    db.session.commit()
+    for callback in callbacks:
+        callback()
+
+
+def commit_successful_request(response: Response) -> Response:
+    # Reads commit too, because psycopg drops its prepared statements on rollback.
+    if response.status_code < 400:
+        commit_transaction()
+    return response
+
+
+def configure_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_pre_ping": True,
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.after_request(commit_successful_request)

@@ -1,0 +1,45 @@
+"""File storage, addressed by keys that the server generates."""
+
+import shutil
+import tempfile
+from pathlib import Path
+from typing import BinaryIO, Protocol
+
+from flask import Response, send_from_directory
+
+
+class MediaStorage(Protocol):
+    def save(self, key: str, source: BinaryIO) -> None:
+        """Store `source` under `key`. Readers never see a partial file."""
+
+    def open(self, key: str) -> BinaryIO:
+        """Return a stream of the file. Raise `FileNotFoundError` if `key` is absent."""
+
+    def delete(self, key: str) -> None:
+        """Delete the file. An absent `key` is not an error."""
+
+    def build_response(self, key: str, mimetype: str) -> Response:
+        """Answer the current request with the file, honouring `Range`. Abort with 404 if absent."""
+
+
+class DirectoryStorage:
+    def __init__(self, root_directory: Path) -> None:
+        self.root_directory = root_directory.resolve()
+
+    def save(self, key: str, source: BinaryIO) -> None:
+        path = self.root_directory / key
+        path.parent.mkdir(parents=True, exist_ok=True)
+        with tempfile.TemporaryDirectory(dir=path.parent) as staging_directory:
+            staging_path = Path(staging_directory, path.name)
+            with staging_path.open("wb") as staging_file:
+                shutil.copyfileobj(source, staging_file)
+            staging_path.replace(path)
+
+    def open(self, key: str) -> BinaryIO:
+        return (self.root_directory / key).open("rb")
+
+    def delete(self, key: str) -> None:
+        (self.root_directory / key).unlink(missing_ok=True)
+
+    def build_response(self, key: str, mimetype: str) -> Response:
+        return send_from_directory(self.root_directory, key, mimetype=mimetype)

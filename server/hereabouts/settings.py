@@ -1,0 +1,66 @@
+"""Settings, read from environment variables and validated at start-up."""
+
+from pathlib import Path
+from typing import Annotated
+
+from limits import parse
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    BaseModel,
+    EmailStr,
+    Field,
+    HttpUrl,
+    RedisDsn,
+    SecretStr,
+    UrlConstraints,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
+
+
+def validate_rate_limit(notation: str) -> str:
+    parse(notation)
+    return notation
+
+
+RateLimitNotation = Annotated[str, AfterValidator(validate_rate_limit)]
+DatabaseUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
+class RateLimits(BaseModel):
+    """Each field is set by a variable such as `RATE_LIMIT__UPLOADS="120/hour"`."""
+
+    codes_per_address: RateLimitNotation = "5/30 minutes"
+    codes_per_ip: RateLimitNotation = "60/5 minutes"
+    wrong_codes: RateLimitNotation = "10/hour"
+    requests: RateLimitNotation = "1500/5 minutes"
+    uploads: RateLimitNotation = "120/hour"
+    spots: RateLimitNotation = "120/hour"
+    comments: RateLimitNotation = "30/minute"
+    follows: RateLimitNotation = "400/day"
+    reports: RateLimitNotation = "400/day"
+    exports: RateLimitNotation = "1/day"
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_nested_delimiter="__", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    database_url: DatabaseUrl
+    redis_url: RedisDsn
+    secret_key: SecretStr = Field(min_length=32)
+    public_base_url: HttpUrl
+    media_directory: Path
+    smtp_url: SmtpUrl
+    contact_email: EmailStr
+
+    redis_key_prefix: str = "hereabouts"
+    rate_limit: RateLimits = RateLimits()
+
+    @property
+    def public_origin(self) -> str:
+        return str(self.public_base_url).rstrip("/")

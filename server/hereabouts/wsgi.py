@@ -1,0 +1,38 @@
+"""The production entry point. It has no defaults for required settings and no test logins."""
+
+import sys
+
+from pydantic import ValidationError
+
+from hereabouts.app import create_app
+from hereabouts.core.integrations import Integrations
+from hereabouts.core.storage import DirectoryStorage
+from hereabouts.notifications.push_gateway import SocketPushGateway
+from hereabouts.settings import LOOPBACK_HOSTS, Settings
+
+
+def load_settings() -> Settings:
+    try:
+        settings = Settings()
+    except ValidationError as error:
+        problems = [
+            f"{'__'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        sys.exit("\n".join(["Invalid environment variables:", *problems]))
+
+    url = settings.public_base_url
+    if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+        sys.exit(f"PUBLIC_BASE_URL must use https unless its host is loopback, but it is {url}")
+    return settings
+
+
+def build_integrations(settings: Settings) -> Integrations:
+    return Integrations(
+        media_storage=DirectoryStorage(settings.media_directory),
+        push_gateway=SocketPushGateway(),
+    )
+
+
+production_settings = load_settings()
+app = create_app(production_settings, build_integrations(production_settings))

@@ -1,0 +1,41 @@
+import jwt
+
+
+def test_sign_out_revokes_the_token(ana):
+    ana.delete("/auth/session")
+
+    assert ana.get("/me").status_code == 401
+
+
+def test_sign_out_keeps_the_accounts_other_sign_ins(ana, sign_in):
+    second_phone = sign_in("trail_ana@example.com")
+
+    ana.delete("/auth/session")
+
+    assert second_phone.get("/me").status_code == 200
+
+
+def test_token_expires_after_180_days(ana, clock):
+    clock.advance(days=180)
+
+    assert ana.get("/me").status_code == 401
+
+
+def test_token_signed_with_another_key_is_refused(ana):
+    claims = jwt.decode(ana.token, options={"verify_signature": False})
+    ana.token = jwt.encode(claims, "another-key-of-at-least-32-characters", "HS256")
+
+    assert ana.get("/me").status_code == 401
+
+
+def test_account_without_a_profile_cannot_use_member_endpoints(sign_in):
+    response = sign_in("new@example.com").get("/me")
+
+    assert (response.status_code, response.json["code"]) == (403, "profile_required")
+
+
+def test_requests_are_rate_limited_per_user(ana, ben, settings):
+    settings.rate_limit.requests = "1/minute"
+    ana.get("/me")
+
+    assert (ana.get("/me").status_code, ben.get("/me").status_code) == (429, 200)
