@@ -1,11 +1,22 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** These hold no app code, and change or are large enough to slow the file watcher. */
+const BLOCKED_DIRECTORIES = [
+  '.local',
+  'android',
+  'ios',
+  'screenshots',
+  'server',
+  'test-results',
+  'vendor',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: BLOCKED_DIRECTORIES.map(createDirectoryPattern) },
+});

@@ -1,0 +1,9 @@
+module.exports = {
+  dependencies: {
+    // The library's build phase fails without GoogleService-Info.plist.
+    // ios/scripts/configure-firebase.sh replaces it.
+    '@react-native-firebase/crashlytics': {
+      platforms: { ios: { scriptPhases: [] } },
+    },
+  },
+};

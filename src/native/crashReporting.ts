@@ -1,0 +1,16 @@
+import { getApps } from '@react-native-firebase/app';
+import {
+  getCrashlytics,
+  recordError,
+} from '@react-native-firebase/crashlytics';
+import type { CrashReportingService } from '../device/system';
+
+export function createCrashReporting(): CrashReportingService {
+  // A build without the Firebase configuration file has no default app.
+  if (getApps().length === 0) {
+    return { recordError: error => console.error(error) };
+  }
+  // This call also installs the handlers of uncaught errors and unhandled rejections.
+  const crashlytics = getCrashlytics();
+  return { recordError: error => recordError(crashlytics, error) };
+}
