@@ -1,0 +1,4 @@
+<resources>
+    <color name="surface">#FFFFFF</color>
+    <color name="accent">#C2410C</color>
+</resources>
