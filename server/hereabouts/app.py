@@ -19,6 +19,7 @@ BLUEPRINT_MODULES = [
     "hereabouts.auth.routes",
     "hereabouts.users.routes",
     "hereabouts.spots.routes",
+    "hereabouts.web.routes",
 ]
 
 TASK_MODULES = [
