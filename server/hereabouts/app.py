@@ -18,18 +18,29 @@ BLUEPRINT_MODULES = [
     "hereabouts.core.routes",
     "hereabouts.auth.routes",
     "hereabouts.users.routes",
+    "hereabouts.media.routes",
     "hereabouts.spots.routes",
+    "hereabouts.spots.list_routes",
+    "hereabouts.users.lookup_routes",
+    "hereabouts.relationships.routes",
+    "hereabouts.notifications.routes",
+    "hereabouts.reactions.routes",
+    "hereabouts.comments.routes",
     "hereabouts.web.routes",
 ]
 
 TASK_MODULES = [
     "hereabouts.core.tasks",
     "hereabouts.auth.tasks",
+    "hereabouts.media.tasks",
+    "hereabouts.spots.tasks",
+    "hereabouts.notifications.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
     "core.republish_overdue_jobs": timedelta(seconds=15),
     "auth.delete_expired_credentials": timedelta(minutes=10),
+    "media.remove_expired_media": timedelta(minutes=10),
 }
 
 

@@ -2,9 +2,10 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hereabouts.core.database import Base
+from hereabouts.users.models import User
 
 
 class Comment(Base):
@@ -20,3 +21,5 @@ class Comment(Base):
     idempotency_key: Mapped[UUID | None]
     text: Mapped[str]
     created_at: Mapped[datetime]
+
+    author: Mapped[User] = relationship()

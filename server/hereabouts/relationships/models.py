@@ -33,6 +33,7 @@ class Block(Base):
     __table_args__ = (
         CheckConstraint("blocker_id <> blocked_id", name="not_self"),
         Index(None, "blocked_id", "blocker_id"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
     )
 
     blocker_id: Mapped[UUID] = mapped_column(

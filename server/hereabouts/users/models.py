@@ -2,7 +2,7 @@ import unicodedata
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from hereabouts.auth.models import Account
@@ -28,6 +28,8 @@ class User(Base):
             "spot_count >= 0 AND follower_count >= 0 AND following_count >= 0",
             name="counts_not_negative",
         ),
+        Index(None, "handle", "id"),
+        Index(None, "name_lower", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), primary_key=True)

@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from hereabouts.core.database import db
+from hereabouts.core.errors import NotFoundError
+from hereabouts.spots.models import Spot
+from hereabouts.spots.queries import match_visible_spots
+
+
+def lock_visible_spot(viewer_id: UUID, spot_id: UUID) -> Spot:
+    """Serialise changes to a spot's counts with each other and with the spot's deletion."""
+    spot = db.session.scalar(
+        select(Spot)
+        .where(Spot.id == spot_id, match_visible_spots(viewer_id))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if spot is None:
+        raise NotFoundError("spot", spot_id)
+    return spot
