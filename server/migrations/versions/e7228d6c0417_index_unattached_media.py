@@ -8,6 +8,8 @@ down_revision = "ea56209740c2"
 
 
 def upgrade() -> None:
+    op.execute("ALTER TYPE mediastatus ADD VALUE IF NOT EXISTS 'storing'")
+    op.execute("ALTER TYPE mediastatus ADD VALUE IF NOT EXISTS 'failed'")
     op.create_table(
         "push_tokens",
         sa.Column("token", sa.Text(), nullable=False),
