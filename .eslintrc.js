@@ -81,6 +81,7 @@ module.exports = {
         'no-restricted-imports': ['error', { patterns: WEB_ONLY_PACKAGES }],
       },
     },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
     { files: ['scripts/**', 'benchmarks/**'], env: { node: true } },
     { files: ['test/**'], env: { jest: true, node: true } },

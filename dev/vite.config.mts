@@ -4,9 +4,6 @@ import { createInboxPlugin } from './server/inboxPlugin.mts';
 import { createVideoPlugin } from './server/videoPlugin.mts';
 import { createWorkletsPlugin } from './server/workletsPlugin.mts';
 
-// The plugins import the app's TypeScript modules, which only the bundling config loader can do.
-process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
-
 const previewDirectory = import.meta.dirname;
 const repositoryDirectory = path.dirname(previewDirectory);
 const apiBaseUrl = process.env.PUBLIC_BASE_URL ?? 'http://localhost:8000';

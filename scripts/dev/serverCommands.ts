@@ -13,4 +13,6 @@ export const SERVER_COMMANDS = {
 
 /** Runs in `REPOSITORY_DIRECTORY`, followed by `dev`, `build` or `preview`. */
 export const VITE_COMMAND =
-  'node_modules/.bin/vite --config dev/vite.config.mts --logLevel warn';
+  // The config imports the app's TypeScript modules, which only the bundling loader can do.
+  'env VITE_CONFIG_NATIVE_IGNORE_WARNING=true ' +
+  'node_modules/.bin/vite --config dev/vite.config.mts --configLoader bundle --logLevel warn';

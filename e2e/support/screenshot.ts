@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
+import path from 'node:path';
+import { REPOSITORY_DIRECTORY } from '../../scripts/dev/serverCommands';
+
+declare const axe: typeof Axe;
+
+const TRANSITION_DURATION_MS = 400;
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+/** Rules about browser behaviour that React Native for Web produces and a phone does not have. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-dialog-name'];
+
+async function waitUntilDrawn(page: Page): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForFunction(
+    () =>
+      window.phone?.getMapState()?.isIdle !== false &&
+      [...document.images].every(image => image.complete),
+  );
+}
+
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // Evaluated, not added as a tag, so that a page's content security policy does not block it.
+  await page.evaluate((await import('axe-core')).default.source);
+  const { violations } = await page.evaluate(
+    ruleIds =>
+      axe.run({
+        resultTypes: ['violations'],
+        preload: false,
+        rules: Object.fromEntries(ruleIds.map(id => [id, { enabled: false }])),
+      }),
+    BROWSER_ONLY_RULES,
+  );
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact ?? ''))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+    );
+}
+
+/** Writes screenshots/<fileName>.png. A serious accessibility violation fails the test at its end. */
+export async function saveAuditedScreenshot(
+  page: Page,
+  fileName: string,
+): Promise<void> {
+  await waitUntilDrawn(page);
+  await page.screenshot({
+    path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${fileName}.png`),
+  });
+  expect
+    .soft(await findAccessibilityViolations(page), `axe-core on ${fileName}`)
+    .toEqual([]);
+}
