@@ -4,6 +4,7 @@ from hypothesis import settings as hypothesis_settings
 pytest_plugins = [
     "tests.support.application",
     "tests.support.members",
+    "tests.support.spots",
 ]
 
 hypothesis_settings.register_profile(

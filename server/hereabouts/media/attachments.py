@@ -14,6 +14,8 @@ def attach_media(media_id: UUID, uploader_id: UUID) -> Media:
     media = db.session.get(Media, media_id, with_for_update=True)
     if media is None or media.uploader_id != uploader_id or media.status is MediaStatus.REMOVED:
         raise NotFoundError("media", media_id)
+    if media.status is MediaStatus.FAILED:
+        raise ApiError(422, "media_unreadable", f"media {media_id} could not be transcoded")
     if media.is_attached:
         raise ApiError(409, "media_already_attached", f"media {media_id} is already attached")
     media.is_attached = True

@@ -1,11 +1,26 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import AwareDatetime, Field, StrictFloat
+
 from hereabouts.core.pagination import Page
-from hereabouts.core.schemas import Schema
+from hereabouts.core.schemas import Schema, StorableText, constrain_text
 from hereabouts.media.models import MediaType
 from hereabouts.reactions.models import ReactionValue
 from hereabouts.spots.models import SpotStatus
+
+GPS_MAX_ACCURACY_M = 100
+
+
+class SpotCreationRequest(Schema):
+    idempotency_key: UUID
+    media_id: UUID
+    caption: Annotated[str, constrain_text(0, 200), StorableText] = ""
+    lat: StrictFloat = Field(ge=-90, le=90)
+    lng: StrictFloat = Field(ge=-180, le=180)
+    accuracy_m: StrictFloat = Field(ge=0, le=GPS_MAX_ACCURACY_M)
+    captured_at: AwareDatetime
 
 
 class SpotSchema(Schema):
