@@ -32,7 +32,7 @@ export default defineConfig({
   define: {
     __DEV__: 'true',
     global: 'globalThis',
-    'import.meta.env.API_BASE_URL': JSON.stringify(apiBaseUrl),
+    API_BASE_URL: JSON.stringify(apiBaseUrl),
     // Keeps React's warnings in the build that the end-to-end tests run.
     'process.env.NODE_ENV': '"development"',
     'process.env': '{}',

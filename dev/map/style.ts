@@ -1,5 +1,5 @@
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
-import satelliteUrl from './data/satellite.jpg';
+import satelliteUrl from './data/satellite.jpg?url';
 import {
   createFill,
   createLabel,

@@ -1,8 +1,8 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import boldUrl from '../../assets/fonts/Inter-Bold.ttf';
-import mediumUrl from '../../assets/fonts/Inter-Medium.ttf';
-import regularUrl from '../../assets/fonts/Inter-Regular.ttf';
-import semiBoldUrl from '../../assets/fonts/Inter-SemiBold.ttf';
+import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import boldUrl from '../../assets/fonts/Inter-Bold.ttf?url';
+import mediumUrl from '../../assets/fonts/Inter-Medium.ttf?url';
+import regularUrl from '../../assets/fonts/Inter-Regular.ttf?url';
+import semiBoldUrl from '../../assets/fonts/Inter-SemiBold.ttf?url';
 
 const FONT_URLS = {
   'Inter-Regular': regularUrl,

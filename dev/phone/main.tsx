@@ -21,7 +21,7 @@ const container = createElement('div', { id: 'app' });
 document.body.prepend(container);
 createRoot(container).render(
   <App
-    config={{ apiBaseUrl: import.meta.env.API_BASE_URL }}
+    config={{ apiBaseUrl: API_BASE_URL }}
     device={device}
     safeAreaInsets={safeAreaInsets}
   />,

@@ -5,9 +5,10 @@ import {
   type DeviceSettings,
 } from '../../dev/deviceSettings';
 import type { DeviceLog, MapState } from '../../dev/phoneApi';
+import { saveSession } from '../../src/auth/session';
+import type { KeyValueStorage } from '../../src/device/system';
 import type { MapCamera } from '../../src/utils/geo';
 import type { Member } from './members';
-import { serializeSignIn } from './storedSignIn';
 
 const BLANK_PATH = '/blank';
 
@@ -28,13 +29,6 @@ export class Phone {
     device = {},
     link,
   }: LaunchOptions = {}): Promise<void> {
-    const entries: [string, string][] = [
-      [DEVICE_SETTINGS_KEY, JSON.stringify(device)],
-    ];
-    if (member) {
-      const [key, value] = serializeSignIn(member);
-      entries.push([SECURE_STORAGE_KEY_PREFIX + key, value]);
-    }
     // Storage can only be written from a page of the same origin.
     await this.page.route(BLANK_PATH, route =>
       route.fulfill({
@@ -44,11 +38,32 @@ export class Phone {
     );
     await this.page.goto(BLANK_PATH);
     await this.page.unroute(BLANK_PATH);
-    await this.page.evaluate(
-      items => items.forEach(item => localStorage.setItem(...item)),
-      entries,
+    await this.openStorage('').setItem(
+      DEVICE_SETTINGS_KEY,
+      JSON.stringify(device),
     );
+    if (member) {
+      await saveSession(this.openStorage(SECURE_STORAGE_KEY_PREFIX), {
+        token: member.token,
+        userId: member.id,
+      });
+    }
     await this.restart(link);
+  }
+
+  private openStorage(keyPrefix: string): KeyValueStorage {
+    const { page } = this;
+    return {
+      getItem: key =>
+        page.evaluate(name => localStorage.getItem(name), keyPrefix + key),
+      setItem: (key, value) =>
+        page.evaluate(item => localStorage.setItem(item.name, item.value), {
+          name: keyPrefix + key,
+          value,
+        }),
+      removeItem: key =>
+        page.evaluate(name => localStorage.removeItem(name), keyPrefix + key),
+    };
   }
 
   /** Keeps storage, files and device settings. `link` is the URL that launches the app. */
