@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { AppConfig } from './config/appConfig';
-import { DeviceContext } from './device/DeviceContext';
-import type { DeviceServices } from './device/services';
+import { AppProviders, type AppProps } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
 
-export interface AppProps {
-  config: AppConfig;
-  device: DeviceServices;
-}
+export type { AppProps };
 
-export function App({ device }: AppProps): ReactElement {
+export function App(props: AppProps): ReactElement {
   return (
-    <DeviceContext value={device}>
-      <View />
-    </DeviceContext>
+    <AppProviders {...props}>
+      <RootNavigator />
+    </AppProviders>
   );
 }

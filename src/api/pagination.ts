@@ -1,0 +1,40 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { apiClient } from './client';
+import type { Page } from './types';
+
+export type PagedQuery<ResponsePage> = UseInfiniteQueryResult<
+  InfiniteData<ResponsePage>
+>;
+
+interface PagedQueryOptions {
+  queryKey: QueryKey;
+  path: string;
+  params?: Record<string, string>;
+  enabled?: boolean;
+}
+
+export function usePagedQuery<ResponsePage extends Page<unknown>>({
+  queryKey,
+  path,
+  params,
+  enabled,
+}: PagedQueryOptions): PagedQuery<ResponsePage> {
+  return useInfiniteQuery({
+    queryKey,
+    enabled,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: ResponsePage) => page.nextCursor,
+    queryFn: async ({ pageParam, signal }) => {
+      const response = await apiClient.get<ResponsePage>(path, {
+        params: { ...params, cursor: pageParam },
+        signal,
+      });
+      return response.data;
+    },
+  });
+}

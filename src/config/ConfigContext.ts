@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { AppConfig } from './appConfig';
+
+export const [ConfigContext, useConfig] =
+  createRequiredContext<AppConfig>('ConfigContext');

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useTheme } from '../styles/useTheme';
+import type { TabParams } from '../utils/routes';
+
+const TAB_ICONS = {
+  Map: { resting: 'map-outline', selected: 'map' },
+  Search: { resting: 'magnify', selected: 'magnify' },
+  Notifications: { resting: 'bell-outline', selected: 'bell' },
+  Profile: { resting: 'account-outline', selected: 'account' },
+} as const;
+
+const MAX_BADGE_COUNT = 99;
+
+interface TabButtonProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress(): void;
+}
+
+function Badge({ count }: { count: number }): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View
+      style={tw`absolute -top-1.5 left-3.5 min-w-5 h-5 px-1 items-center justify-center rounded-full border-2 border-surface bg-badge`}
+    >
+      <AppText
+        variant="label"
+        weight="bold"
+        color="white"
+        allowFontScaling={false}
+      >
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+export function TabButton({
+  name,
+  isSelected,
+  badgeCount,
+  onPress,
+}: TabButtonProps): ReactElement {
+  const { tw } = useTheme();
+  const color = isSelected ? 'foreground' : 'foreground-muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={tw`flex-1 items-center justify-center gap-0.5`}
+    >
+      {name === 'Camera' ? (
+        <View
+          style={tw`w-12.5 h-11.5 items-center justify-center rounded-[18px] bg-photo`}
+        >
+          <Icon name="camera" color="ink" />
+        </View>
+      ) : (
+        <>
+          <View>
+            <Icon
+              name={TAB_ICONS[name][isSelected ? 'selected' : 'resting']}
+              color={color}
+            />
+            {badgeCount > 0 && <Badge count={badgeCount} />}
+          </View>
+          {/* The longest label is wider than a fifth of a 320 pt screen. */}
+          <AppText
+            variant="label"
+            weight={isSelected ? 'semibold' : 'medium'}
+            color={color}
+            allowFontScaling={false}
+            style={tw`w-20 text-center`}
+          >
+            {name}
+          </AppText>
+        </>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,43 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Coordinate } from './geo';
+
+export interface MapFocus extends Coordinate {
+  /** The spot's creation time. The map switches to All if its filter would hide the spot. */
+  createdAt: string;
+}
+
+export type TabParams = {
+  Map: { focus?: MapFocus; ownSpotsOnly?: boolean } | undefined;
+  Search: undefined;
+  Camera: undefined;
+  Notifications: undefined;
+  Profile: undefined;
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SpotDetail: { spotId: string };
+  UserProfile: { userId: string };
+  EditProfile: undefined;
+  Settings: undefined;
+};
+
+/** The type argument of `useNavigation` for `push` and `popTo`. */
+export type RootNavigation = NativeStackNavigationProp<RootParams>;
+
+export interface ScreenProps<Name extends keyof (RootParams & TabParams)> {
+  route: RouteProp<RootParams & TabParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

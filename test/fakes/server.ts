@@ -1,0 +1,55 @@
+import { AxiosError } from 'axios';
+import { apiClient } from '../../src/api/client';
+import { buildOwnUser } from '../support/builders';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+export const NETWORK_FAILURE = { errorCode: 'ERR_NETWORK' };
+export const TIMEOUT = { errorCode: 'ETIMEDOUT' };
+
+export function buildErrorReply(status, code, fields = undefined) {
+  return { status, data: { code, message: code, fields } };
+}
+
+/**
+ * Replaces the transport of the axios client. A route such as `GET /me` maps to a reply,
+ * `{status?, data?, headers?}` or one of the failures above, or to a function that returns one.
+ */
+export function installFakeServer(initialRoutes = {}) {
+  const routes = {
+    'GET /me': { data: buildOwnUser() },
+    'GET /notifications': { data: { ...EMPTY_PAGE, unreadCount: 0 } },
+    'GET /spots': { data: { items: [], isCapped: false } },
+    'POST /me/push-tokens': { status: 204 },
+    ...initialRoutes,
+  };
+  const requests = [];
+
+  apiClient.defaults.adapter = async config => {
+    const request = {
+      route: `${config.method.toUpperCase()} ${config.url}`,
+      body: config.data && JSON.parse(config.data),
+      params: config.params,
+      headers: config.headers,
+      signal: config.signal,
+    };
+    requests.push(request);
+
+    const handler = routes[request.route] ?? buildErrorReply(404, 'not_found');
+    const reply =
+      typeof handler === 'function' ? await handler(request) : handler;
+    if (reply.errorCode) {
+      throw new AxiosError(reply.errorCode, reply.errorCode, config);
+    }
+    const response = { status: 200, headers: {}, config, ...reply };
+    if (response.status >= 400) {
+      throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, {}, response);
+    }
+    return response;
+  };
+
+  return {
+    routes,
+    getRequests: route => requests.filter(request => request.route === route),
+  };
+}
