@@ -20,6 +20,7 @@ BLUEPRINT_MODULES = [
     "hereabouts.users.routes",
     "hereabouts.media.routes",
     "hereabouts.spots.routes",
+    "hereabouts.spots.map_routes",
     "hereabouts.spots.list_routes",
     "hereabouts.users.lookup_routes",
     "hereabouts.relationships.routes",

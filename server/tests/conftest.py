@@ -4,6 +4,7 @@ from hypothesis import settings as hypothesis_settings
 pytest_plugins = [
     "tests.support.application",
     "tests.support.members",
+    "tests.support.pins",
     "tests.support.spots",
 ]
 

@@ -2,12 +2,30 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hereabouts.core.database import Base
 from hereabouts.media.models import Media, MediaType
 from hereabouts.users.models import User
+
+MAX_CELL_PRECISION = 6
+# A prepared statement can use a partial index only if it repeats this condition as a literal.
+IS_LIVE_SQL = "status = 'live'"
+
+
+def build_cell_sql(precision: int) -> str:
+    """Return the indexed expression for the geohash cell that contains a spot."""
+    return f'"left"(geohash, {precision})'
+
+
+def build_cell_index(precision: int) -> Index:
+    return Index(
+        f"ix_spots_cell_{precision}",
+        text(build_cell_sql(precision)),
+        *("created_at", "id", "lat", "lng"),
+        postgresql_where=text(IS_LIVE_SQL),
+    )
 
 
 class SpotStatus(StrEnum):
@@ -28,6 +46,7 @@ class Spot(Base):
         ),
         UniqueConstraint("author_id", "idempotency_key"),
         Index(None, "author_id", "created_at", "id"),
+        *map(build_cell_index, range(1, MAX_CELL_PRECISION + 1)),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
