@@ -6,6 +6,7 @@ import flask_migrate
 
 from dev.app import create_app
 from dev.databases import create_database_if_absent, drop_database
+from dev.seed.run import seed_empty_database
 from dev.settings import DevelopmentSettings
 
 
@@ -16,6 +17,8 @@ def prepare_database(*, is_empty: bool) -> None:
     create_database_if_absent(str(settings.database_url))
     with create_app(settings).app_context():
         flask_migrate.upgrade()
+    if not is_empty:
+        seed_empty_database(settings)
 
 
 if __name__ == "__main__":

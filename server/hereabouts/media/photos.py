@@ -75,8 +75,8 @@ def decode_photo(image: Image.Image) -> Image.Image:
         image = image.convert("RGB")
     if transposition is not None:
         image = image.transpose(transposition)
-    # Pillow writes some entries of `info`, such as the comment, to the output.
-    image.info = {}
+    # The comment is the only metadata that Pillow copies to a JPEG by default.
+    image.info.pop("comment", None)
     return image
 
 

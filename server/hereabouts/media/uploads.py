@@ -15,6 +15,7 @@ from hereabouts.media.limits import UPLOAD_MAX_BYTES, UnreadableMediaError, Uplo
 from hereabouts.media.models import Media, MediaFile, MediaStatus
 from hereabouts.media.photos import process_photo
 from hereabouts.media.processed import ProcessedMedia
+from hereabouts.media.videos import process_video
 
 
 def accept_upload(uploader_id: UUID, source: IO[bytes]) -> Media:
@@ -50,9 +51,7 @@ def process_file(input_path: Path, output_directory: Path) -> ProcessedMedia:
     if byte_count > UPLOAD_MAX_BYTES:
         raise UploadTooLargeError
     processed = process_photo(input_path, output_directory)
-    if processed is None:
-        raise UnreadableMediaError("its format is unknown")
-    return processed
+    return processed or process_video(input_path, output_directory)
 
 
 def create_media(uploader_id: UUID, processed: ProcessedMedia) -> Media:
