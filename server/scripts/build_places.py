@@ -4,12 +4,14 @@ import argparse
 import csv
 import lzma
 import math
+import re
+import unicodedata
 from pathlib import Path
 
 import shapely
 
 from hereabouts.geocoding.geometry import KM_PER_DEGREE
-from hereabouts.geocoding.models import Place
+from hereabouts.geocoding.models import PLACES_PATH, Place
 from scripts.geonames import (
     SourcePlace,
     measure_distance_degrees,
@@ -18,8 +20,6 @@ from scripts.geonames import (
     read_region_names,
 )
 
-OUTPUT_PATH = Path(__file__).parents[1] / "hereabouts/geocoding/data/places.csv.xz"
-
 INHABITANTS_PER_SQUARE_KM = 7000
 MIN_RADIUS_KM = 0.6
 NEIGHBOURHOOD_RADIUS_RANGE_KM = (0.8, 2.5)
@@ -27,6 +27,13 @@ SECTION_FEATURE_CODE = "PPLX"
 MIN_CITY_POPULATION = 10_000
 MIN_METROPOLIS_POPULATION = 200_000
 CITY_SEARCH_DEGREES = 0.7
+LATIN_NAME_PATTERN = re.compile(r"[ -\u024f\u0259\u02b0-\u02ff\u1e00-\u1eff\u2010-\u2027]+")
+
+
+def clean_name(name: str) -> str:
+    """Remove qualifiers, and the combining marks that the snapshot's font cannot draw."""
+    main_name = unicodedata.normalize("NFC", re.split(r" \(| \[|, ", name)[0])
+    return "".join(character for character in main_name if not unicodedata.combining(character))
 
 
 def estimate_radius_km(place: SourcePlace) -> float:
@@ -104,6 +111,9 @@ def build_places(packages_directory: Path) -> None:
     region_names = read_region_names(packages_directory)
     country_names = read_country_names(packages_directory)
     places = sorted(read_places(packages_directory), key=lambda place: place.population)
+    for place in places:
+        place.name = clean_name(place.name)
+    places = [place for place in places if LATIN_NAME_PATTERN.fullmatch(place.name)]
     fill_missing_time_zones(places)
 
     # The coordinate is the primary key. Of several places at one coordinate the largest remains.
@@ -129,7 +139,7 @@ def build_places(packages_directory: Path) -> None:
             "radius_km": round(radius_km, 1),
         }
 
-    with lzma.open(OUTPUT_PATH, "wt", encoding="utf-8", newline="") as output:
+    with lzma.open(PLACES_PATH, "wt", encoding="utf-8", newline="") as output:
         writer = csv.DictWriter(output, Place.__table__.columns.keys(), lineterminator="\n")
         writer.writeheader()
         writer.writerows(rows[coordinate] for coordinate in sorted(rows))

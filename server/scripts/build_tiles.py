@@ -23,7 +23,6 @@ from scripts.geonames import SourcePlace, read_places
 # About 110 m. A power of two leaves the low bits of each WKB number zero, which compresses well.
 GRID_SIZE_DEGREES = 1 / 1024
 SIMPLIFICATION_DEGREES = 0.003
-MIN_RECODING_PLACE_COUNT = 2
 
 Layers = dict[str, list[BaseGeometry]]
 
@@ -44,7 +43,7 @@ def read_country_layers(directory: Path, places: list[SourcePlace]) -> Layers:
         for polygon in shapely.get_parts(geometry):
             indexes = place_index.query(polygon, predicate="contains")
             code = record["ISO_A2_EH"]
-            if len(indexes) >= MIN_RECODING_PLACE_COUNT:
+            if len(indexes) > 0:
                 code = Counter(places[index].country_code for index in indexes).most_common(1)[0][0]
             layers[COUNTRY_LAYER_PREFIX + code].append(polygon)
     return layers

@@ -1,6 +1,10 @@
+from pathlib import Path
+
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.core.database import Base
+
+PLACES_PATH = Path(__file__).parent / "data" / "places.csv.xz"
 
 
 class Place(Base):

@@ -50,7 +50,7 @@ def compute_tile_range(start_degrees: float, end_degrees: float) -> range:
 
 
 def read_layers(bounds: Bounds, layer_prefix: str) -> Iterator[tuple[str, BaseGeometry]]:
-    """Yield `(layer, geometry)` for the tiles in `bounds`, with longitudes continuous across 180°."""
+    """Yield `(layer, geometry)` for the tiles in `bounds`, shifted by 360° across 180°."""
     for unwrapped_column in compute_tile_range(bounds.west + 180, bounds.east + 180):
         wrap_count, column = divmod(unwrapped_column, COLUMN_COUNT)
         for row in compute_tile_range(bounds.south + 90, bounds.north + 90):
