@@ -13,6 +13,13 @@ export function isDisconnected(): boolean {
  */
 export function installNetworkConditions(): void {
   window.XMLHttpRequest = class extends XMLHttpRequest {
+    private sendTimer?: ReturnType<typeof setTimeout>;
+
+    override abort(): void {
+      clearTimeout(this.sendTimer);
+      super.abort();
+    }
+
     override send(body?: XMLHttpRequestBodyInit | null): void {
       const { network } = getSettings();
       const dispatchLater = (type: string, delayMs: number): void => {
@@ -21,7 +28,10 @@ export function installNetworkConditions(): void {
       if (network === 'online') {
         super.send(body);
       } else if (network === 'slow') {
-        setTimeout(() => super.send(body), SLOW_REQUEST_DELAY_MS);
+        this.sendTimer = setTimeout(
+          () => super.send(body),
+          SLOW_REQUEST_DELAY_MS,
+        );
       } else if (isDisconnected()) {
         dispatchLater('error', 0);
       } else if (this.timeout > 0) {

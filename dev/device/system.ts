@@ -20,9 +20,14 @@ export function createStorage(keyPrefix: string): KeyValueStorage {
 }
 
 const linkListeners = new Set<(url: string) => void>();
+const undeliveredUrls: string[] = [];
 const initialUrl = new URLSearchParams(window.location.search).get('link');
 
+/** A URL that arrives before the app subscribes is delivered on subscription. */
 export function openLink(url: string): void {
+  if (linkListeners.size === 0) {
+    undeliveredUrls.push(url);
+  }
   linkListeners.forEach(listener => listener(url));
 }
 
@@ -30,6 +35,7 @@ export const links: LinkService = {
   getInitialUrl: async () => initialUrl,
   subscribe(listener) {
     linkListeners.add(listener);
+    undeliveredUrls.splice(0).forEach(url => listener(url));
     return () => {
       linkListeners.delete(listener);
     };

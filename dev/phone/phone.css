@@ -94,6 +94,9 @@ video {
 .share-sheet::backdrop {
   background: #0006;
 }
+.share-sheet a {
+  color: light-dark(#0057d9, #6cb2ff);
+}
 .share-sheet button {
   height: 48px;
   border: 0;

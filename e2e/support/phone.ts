@@ -8,6 +8,7 @@ import type { DeviceLog, MapState } from '../../dev/phoneApi';
 import { saveSession } from '../../src/auth/session';
 import type { KeyValueStorage } from '../../src/device/system';
 import type { MapCamera } from '../../src/utils/geo';
+import { API_URL } from './environment';
 import type { Member } from './members';
 
 const BLANK_PATH = '/blank';
@@ -88,11 +89,15 @@ export class Phone {
   async throttleUploads(bytesPerSecond: number): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Network.enable');
-    await session.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 0,
-      downloadThroughput: -1,
-      uploadThroughput: bytesPerSecond,
+    await session.send('Network.emulateNetworkConditionsByRule', {
+      matchedNetworkConditions: [
+        {
+          urlPattern: `${API_URL}/*`,
+          latency: 0,
+          downloadThroughput: -1,
+          uploadThroughput: bytesPerSecond,
+        },
+      ],
     });
   }
 
