@@ -1,0 +1,70 @@
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  prependCachedItem,
+  updateCachedData,
+  updateCachedItems,
+} from './cacheUpdates';
+import { OWN_USER_KEY } from './me';
+import {
+  buildSpotKey,
+  buildUserKey,
+  buildUserListKey,
+  NOTIFICATIONS_KEY,
+  SPOT_LISTS,
+} from './queryKeys';
+import type { Schemas } from './types';
+
+type Spot = Schemas['Spot'];
+
+const PIN_LISTS = { queryKey: ['pins'] };
+
+/** Shows the viewer's new live spot in their grid, in their count and on the map. */
+export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
+  queryClient.setQueryData(buildSpotKey(spot.id), spot);
+  prependCachedItem(
+    queryClient,
+    { queryKey: buildUserListKey(spot.authorId, 'spots') },
+    spot,
+  );
+  queryClient.invalidateQueries(PIN_LISTS);
+  queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
+  queryClient.invalidateQueries({
+    queryKey: buildUserKey(spot.authorId),
+    exact: true,
+  });
+}
+
+export function updateCachedSpot(
+  queryClient: QueryClient,
+  spotId: string,
+  changes: Partial<Spot>,
+): void {
+  const applyChanges = (spot: Spot): Spot =>
+    spot.id === spotId ? { ...spot, ...changes } : spot;
+  updateCachedData(
+    queryClient,
+    { queryKey: buildSpotKey(spotId), exact: true },
+    applyChanges,
+  );
+  updateCachedItems<Spot>(queryClient, SPOT_LISTS, spots =>
+    spots.map(applyChanges),
+  );
+}
+
+/** Removes a deleted or hidden spot from every list. An open detail shows it as removed. */
+export function removeSpotFromCache(
+  queryClient: QueryClient,
+  spotId: string,
+): void {
+  const isOtherSpot = ({ id }: { id: string }): boolean => id !== spotId;
+  queryClient.setQueryData(buildSpotKey(spotId), null);
+  updateCachedItems<Spot>(queryClient, SPOT_LISTS, spots =>
+    spots.filter(isOtherSpot),
+  );
+  updateCachedData<Schemas['PinList']>(queryClient, PIN_LISTS, pinList => ({
+    ...pinList,
+    items: pinList.items.filter(isOtherSpot),
+  }));
+  queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
+  queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+}
