@@ -23,7 +23,7 @@ def test_token_expires_after_180_days(ana, clock):
 
 def test_token_signed_with_another_key_is_refused(ana):
     claims = jwt.decode(ana.token, options={"verify_signature": False})
-    ana.token = jwt.encode(claims, "another-key-of-at-least-32-characters", "HS256")
+    ana.token = jwt.encode(claims, jwt.Key.load("k" * 32, "HS256"), "HS256")
 
     assert ana.get("/me").status_code == 401
 
