@@ -43,3 +43,10 @@ export function createResponseError(
 export function getApiErrorCode(error: unknown): string | null {
   return error instanceof ApiError ? error.code : null;
 }
+
+/** True when no response arrived or the server failed, so the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === null || error.status >= 500)
+  );
+}

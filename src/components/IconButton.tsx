@@ -15,12 +15,14 @@ interface IconButtonProps extends TouchableProps {
   /** Read by screen readers. */
   label: string;
   variant?: keyof typeof VARIANTS;
+  iconSize?: number;
 }
 
 export function IconButton({
   icon,
   label,
   variant = 'plain',
+  iconSize,
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
@@ -39,7 +41,7 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

@@ -21,6 +21,7 @@ export function ScreenHeader({
     <View style={tw`flex-row items-center min-h-13 px-2`}>
       <IconButton
         icon="chevron-left"
+        iconSize={32}
         label="Back"
         onPress={() => navigation.goBack()}
       />
