@@ -87,6 +87,7 @@ function createTheme(colorScheme: ColorScheme, colors: Theme['colors']): Theme {
       plugin(({ addUtilities }) =>
         addUtilities({
           floating: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.14)' },
+          'marker-shadow': { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)' },
         }),
       ),
     ],

@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
+import { useDevice } from '../../../device/DeviceContext';
+import type { MapViewProps } from '../../../device/map';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useAppSelector } from '../../../store/hooks';
+import { useTheme } from '../../../styles/useTheme';
+import type { MapCameraControls } from '../hooks/useMapCamera';
+
+interface MapCanvasProps extends Pick<
+  MapViewProps,
+  'onLoad' | 'onLoadError' | 'onMoveEnd' | 'onMoveStart'
+> {
+  camera: MapCameraControls;
+  /** The markers. */
+  children: ReactNode;
+}
+
+/** The map itself, or an explanation in a build that has no access token. */
+export function MapCanvas({
+  camera,
+  ...viewProps
+}: MapCanvasProps): ReactElement {
+  const { map } = useDevice();
+  const { tw, colorScheme } = useTheme();
+  const bottomInset = useBottomInset();
+  const mapStyle = useAppSelector(state => state.preferences.mapStyle);
+  const [initialCamera] = useState(camera.getCamera);
+
+  if (!map.isConfigured) {
+    return (
+      <View style={tw`absolute inset-0`}>
+        <EmptyState
+          icon="map-outline"
+          title="The map isn't available"
+          description="This version of the app can't draw it. You can still browse the newest spots and post your own."
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FocusedStatusBar
+        isOverDarkContent={mapStyle === 'satellite' || colorScheme === 'dark'}
+      />
+      <map.View
+        ref={camera.mapRef}
+        initialCamera={initialCamera}
+        mapStyle={mapStyle}
+        colorScheme={colorScheme}
+        attributionInset={bottomInset + 4}
+        {...viewProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { useLastPins, useViewportPins, type Pin } from '../../../api/pins';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useAppSelector } from '../../../store/hooks';
+import { containsCoordinate } from '../../../utils/bounds';
+import { clusterPins, type Cluster } from '../../../utils/clustering';
+import { containsTime, resolveTimeRange } from '../../../utils/timeFilter';
+import type { ViewportState } from './useViewport';
+
+export interface MapPins {
+  /** Newest first. */
+  pinsInView: Pin[];
+  clusters: Cluster<Pin>[];
+  isCapped: boolean;
+  /** The server has confirmed that the view has no spots. */
+  isEmpty: boolean;
+  isLoading: boolean;
+  hasFailed: boolean;
+  reload(): void;
+}
+
+export function useMapPins(
+  { viewport, settledBounds, isSettled }: ViewportState,
+  ownSpotsOnly: boolean,
+): MapPins {
+  const timeFilter = useAppSelector(state => state.preferences.timeFilter);
+  const lastPins = useLastPins(ownSpotsOnly);
+  const query = useViewportPins(
+    settledBounds && { bounds: settledBounds, timeFilter, ownSpotsOnly },
+    useIsScreenActive(),
+  );
+
+  // The last pins may come from another filter and viewport, during a reload or while offline.
+  const { pinsInView, clusters } = useMemo(() => {
+    if (!lastPins || !viewport) {
+      return { pinsInView: [], clusters: [] };
+    }
+    const timeRange = resolveTimeRange(timeFilter);
+    const pins = lastPins.items.filter(pin =>
+      containsTime(timeRange, pin.createdAt),
+    );
+    return {
+      pinsInView: pins.filter(pin => containsCoordinate(viewport.bounds, pin)),
+      clusters: clusterPins(pins, viewport.bounds, viewport.zoom),
+    };
+  }, [lastPins, timeFilter, viewport]);
+
+  const hasNoPins = pinsInView.length === 0;
+  return {
+    pinsInView,
+    clusters,
+    isCapped: lastPins?.isCapped === true && !hasNoPins,
+    isEmpty: isSettled && hasNoPins && query.data?.items.length === 0,
+    isLoading: query.isLoading,
+    hasFailed: query.isError,
+    reload: query.refetch,
+  };
+}
