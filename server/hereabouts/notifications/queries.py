@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, Uuid, func, or_, select, type_coerce
 
 from hereabouts.comments.models import Comment
 from hereabouts.core.database import db
@@ -18,6 +18,7 @@ from hereabouts.users.queries import match_visible_users
 
 
 def select_visible_notifications(recipient_id: UUID) -> Select[Notification]:
+    comment_id = type_coerce(Notification.comment_id, Uuid[UUID]())
     return (
         select(Notification)
         .join(User, User.id == Notification.actor_id)
@@ -25,10 +26,8 @@ def select_visible_notifications(recipient_id: UUID) -> Select[Notification]:
             Notification.recipient_id == recipient_id,
             match_visible_users(recipient_id),
             or_(
-                Notification.comment_id.is_(None),
-                exclude_reported_subjects(
-                    recipient_id, SubjectType.COMMENT, Notification.comment_id
-                ),
+                comment_id.is_(None),
+                exclude_reported_subjects(recipient_id, SubjectType.COMMENT, comment_id),
             ),
         )
     )

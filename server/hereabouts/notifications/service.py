@@ -36,8 +36,10 @@ def notify_spot_owner(
         return
     # It is invisible if a block committed while the actor waited for the spot's lock.
     notification = find_notification(spot.author_id, notification_id)
-    if notification is not None:
-        emit_after_commit(spot.author_id, "notification:new", notification.model_dump(mode="json"))
+    if notification is None:
+        return
+    emit_after_commit(spot.author_id, "notification:new", notification.model_dump(mode="json"))
+    if spot.author.notify_enabled:
         enqueue_push(notification_id)
 
 

@@ -1,8 +1,5 @@
 """Add notifications, push tokens and the search indexes"""
 
-import sqlalchemy as sa
-from alembic import op
-
 revision = "1a523b70b48e"
 down_revision = "e7228d6c0417"
 
