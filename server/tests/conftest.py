@@ -4,6 +4,9 @@ from hypothesis import settings as hypothesis_settings
 pytest_plugins = [
     "tests.support.application",
     "tests.support.members",
+    "tests.support.media_files",
+    "tests.support.social",
+    "tests.support.sockets",
     "tests.support.pins",
     "tests.support.spots",
 ]

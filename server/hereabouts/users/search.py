@@ -41,7 +41,8 @@ class UserSearchQuery(PageQuery):
 
 def match_prefix(group: MatchGroup, prefix: str) -> ColumnElement[bool]:
     # Unlike LIKE, a range has no wildcards and uses the index in a prepared statement too.
-    return MATCH_COLUMNS[group].between(prefix, prefix + LAST_CODE_POINT)
+    column = MATCH_COLUMNS[group]
+    return (column >= prefix) & (column < prefix + LAST_CODE_POINT)
 
 
 def select_matches(
