@@ -18,6 +18,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
+FINGERPRINT_LIST_PATTERN = r"^(\s*([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}\s*(,|$))+$"
 
 
 def validate_rate_limit(notation: str) -> str:
@@ -60,6 +61,9 @@ class Settings(BaseSettings):
 
     redis_key_prefix: str = "hereabouts"
     rate_limit: RateLimits = RateLimits()
+    # They publish the association files, with which share links open the installed app.
+    apple_team_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")
+    android_certificate_fingerprints: str | None = Field(None, pattern=FINGERPRINT_LIST_PATTERN)
 
     @property
     def public_origin(self) -> str:

@@ -60,7 +60,7 @@ def is_part_of_city(place: SourcePlace, city: SourcePlace) -> bool:
         return distance_in_radii <= (3 if is_in_same_division(place, city) else 1.5)
     # GeoNames lists many boroughs as settlements, and the newer source has no feature codes.
     return (
-        city.population >= MIN_METROPOLIS_POPULATION
+        (city.population >= MIN_METROPOLIS_POPULATION or not place.feature_code)
         and is_in_same_division(place, city)
         and distance_in_radii <= 1
     )

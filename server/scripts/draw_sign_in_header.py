@@ -1,4 +1,4 @@
-"""Draws the illustration of the app's sign-in screen, in light and dark. See docs/credits.md."""
+"""Draws the illustration of the sign-in screen and the home page. See docs/credits.md."""
 
 from pathlib import Path
 from typing import NamedTuple
@@ -11,13 +11,16 @@ from hereabouts.web.snapshot.palettes import PALETTES
 from hereabouts.web.snapshot.viewport import Viewport
 
 PHOTOS_DIRECTORY = Path(__file__).parents[1] / "dev/photos"
-OUTPUT_DIRECTORY = Path(__file__).parents[2] / "src/screens/auth/images"
+APP_DIRECTORY = Path(__file__).parents[2] / "src/screens/auth/images"
+WEB_DIRECTORY = Path(__file__).parents[1] / "hereabouts/web/static"
 
 VIEWPORT = Viewport(lat=47.3, lng=5.0, width_km=1400, width=390, height=420)
 SURFACE_COLORS = {"light": "#FFFFFF", "dark": "#101114"}
 PHOTO_COLOR = "#FF7A3D"
 VIDEO_COLOR = "#8B5CF6"
 FADE_HEIGHT = 105
+HOME_PAGE_TOP = 35
+HOME_PAGE_HEIGHT = 315
 PIN_BORDER_WIDTH = 3
 PIN_TAIL_HEIGHT = 7
 # Pins are drawn at this many pixels per point and then reduced, which antialiases them.
@@ -99,18 +102,25 @@ def fade_bottom(image: Image.Image, color: str) -> None:
     image.paste(color, (0, image.height - fade_height), mask)
 
 
-def draw_header(theme: str, pin_layer: Image.Image) -> Image.Image:
+def draw_illustration(theme: str, pin_layer: Image.Image) -> Image.Image:
     image = draw_base_map(VIEWPORT, PALETTES[theme], line_scale=0.55)
     draw_labels(image, VIEWPORT, PALETTES[theme], LABELS, [compute_pin_box(pin) for pin in PINS])
-    fade_bottom(image, SURFACE_COLORS[theme])
     shadow = pin_layer.getchannel("A").filter(ImageFilter.GaussianBlur(7 * PIXELS_PER_POINT))
     image.paste("black", (0, 4 * PIXELS_PER_POINT), shadow.point([i // 4 for i in range(256)]))
     image.paste(pin_layer, mask=pin_layer)
     return image
 
 
-if __name__ == "__main__":
+def write_illustrations() -> None:
     pin_layer = draw_pin_layer()
     for theme in PALETTES:
-        header = draw_header(theme, pin_layer)
-        header.save(OUTPUT_DIRECTORY / f"header-{theme}.jpg", quality=86, subsampling=0)
+        image = draw_illustration(theme, pin_layer)
+        top, bottom = HOME_PAGE_TOP, HOME_PAGE_TOP + HOME_PAGE_HEIGHT
+        home_box = 0, top * PIXELS_PER_POINT, image.width, bottom * PIXELS_PER_POINT
+        image.crop(home_box).save(WEB_DIRECTORY / f"home-{theme}.webp", quality=80)
+        fade_bottom(image, SURFACE_COLORS[theme])
+        image.save(APP_DIRECTORY / f"header-{theme}.jpg", quality=86, subsampling=0)
+
+
+if __name__ == "__main__":
+    write_illustrations()

@@ -9,7 +9,7 @@ from hereabouts.geocoding.queries import NearbyPlace, list_nearby_places
 MAX_DISTANCE_KM = 50
 OUTSKIRTS_WIDTH_KM = 1.5
 # The bundled borders are generalised: within this distance of one, the country is uncertain.
-BORDER_TOLERANCE_KM = 3
+BORDER_TOLERANCE_KM = 5
 # Within this distance of its centre, a place is better evidence of the country than a border.
 TOWN_CENTER_RADIUS_KM = 1
 
@@ -49,8 +49,8 @@ def format_label(nearby: NearbyPlace, *, is_country_certain: bool) -> str:
 def find_place_label(lat: float, lng: float) -> str | None:
     """Return a label such as "Alfama, Lisbon", "Agra, India" or "Near Yulara, Northern Territory".
 
-    Beside a border the label has no country or region. It is None when the coordinate's country
-    has no place within `MAX_DISTANCE_KM`.
+    Beside a border the label has no country or region. It is None when no place is within
+    `MAX_DISTANCE_KM`.
     """
     nearby_places = list_nearby_places(lat, lng, MAX_DISTANCE_KM)
     if not nearby_places:
@@ -59,7 +59,7 @@ def find_place_label(lat: float, lng: float) -> str | None:
     country_code = choose_country_code(nearby_places, country_distances)
     candidates = [nearby for nearby in nearby_places if nearby.place.country_code == country_code]
     if not candidates:
-        return None
+        return f"Near {nearby_places[0].place.name}"
 
     # A foreign place reveals an enclave or a disputed area that the borders omit.
     possible_country_codes = {country_code, *country_distances} | {

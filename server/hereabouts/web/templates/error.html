@@ -1,0 +1,30 @@
+{% extends "base.html" %}
+{% from "icons.html" import render_icon %}
+
+{% if status == 410 %}
+  {% set icon, heading = "map-marker-off-outline", "Spot removed" %}
+  {% set explanation = "This spot is no longer on the map." %}
+{% elif status == 404 %}
+  {% set icon, heading = "map-search-outline", "Nothing here" %}
+  {% set explanation = "Check that you have the whole link, or ask for it again." %}
+{% elif status == 429 %}
+  {% set icon, heading = "clock-outline", "Too many tries" %}
+  {% set explanation = "Wait a little while, then try again." %}
+{% else %}
+  {% set icon, heading = "alert-circle-outline", "Something went wrong" %}
+  {% set explanation = "We couldn’t load this page. Try again in a moment." %}
+{% endif %}
+
+{% block title %}{{ heading }}{% endblock %}
+{% block layout %}notice{% endblock %}
+
+{% block content %}
+  <span class="icon-tile">{{ render_icon(icon) }}</span>
+  <h1>{{ heading }}</h1>
+  <p class="muted">{{ explanation }}</p>
+  {% if status >= 500 %}
+    <a class="button" href="">Try again</a>
+  {% else %}
+    <a class="button" href="/">About Hereabouts</a>
+  {% endif %}
+{% endblock %}
