@@ -43,6 +43,7 @@ async function prepareDatabase(): Promise<void> {
   await runCommand(`${SERVER_COMMANDS.prepare} --empty`, SERVER_DIRECTORY);
   if (IS_SCREENSHOT_SUITE) {
     await runCommand(SERVER_COMMANDS.prepare, SERVER_DIRECTORY);
+    await runCommand(SERVER_COMMANDS.purgeJobs, SERVER_DIRECTORY);
   }
   await saveSnapshot();
 }

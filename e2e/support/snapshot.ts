@@ -73,11 +73,14 @@ export async function restoreSnapshot(): Promise<void> {
   const combine = (parts: string[]): string =>
     `WITH ${parts.map((part, index) => `part${index} AS (${part})`).join(', ')} SELECT;`;
   const deletions = tables.map(({ name }) => `DELETE FROM public.${name}`);
-  const insertions = tables.map(
-    ({ name, columns }) =>
-      `INSERT INTO public.${name} (${columns}) OVERRIDING SYSTEM VALUE
+  // Nothing would publish a restored job. The seed leaves only pushes about its history.
+  const insertions = tables
+    .filter(({ name }) => name !== 'pending_jobs')
+    .map(
+      ({ name, columns }) =>
+        `INSERT INTO public.${name} (${columns}) OVERRIDING SYSTEM VALUE
        SELECT ${columns} FROM snapshot.${name}`,
-  );
+    );
   await queryDatabase(combine(deletions) + combine(insertions));
   fs.cpSync(MEDIA_SNAPSHOT_DIRECTORY, MEDIA_DIRECTORY, {
     recursive: true,

@@ -8,6 +8,7 @@ export const SERVER_COMMANDS = {
   prepare: '.venv/bin/python -m dev.prepare',
   api: '.venv/bin/python -m dev.serve',
   worker: '.venv/bin/celery --quiet --app dev.worker worker',
+  purgeJobs: '.venv/bin/celery --app dev.worker purge --force',
   inbox: '.venv/bin/python -m dev.inbox',
 };
 
