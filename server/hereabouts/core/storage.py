@@ -1,5 +1,6 @@
 """File storage, addressed by keys that the server generates."""
 
+import os
 import shutil
 import tempfile
 from pathlib import Path
@@ -33,6 +34,9 @@ class DirectoryStorage:
             staging_path = Path(staging_directory, path.name)
             with staging_path.open("wb") as staging_file:
                 shutil.copyfileobj(source, staging_file)
+                # The phone deletes its copy once the spot is live.
+                staging_file.flush()
+                os.fsync(staging_file.fileno())
             staging_path.replace(path)
 
     def open(self, key: str) -> BinaryIO:

@@ -21,3 +21,9 @@ class UploadTooLargeError(ApiError):
 class UnreadableMediaError(ApiError):
     def __init__(self, reason: str) -> None:
         super().__init__(422, "media_unreadable", f"file is not a usable photo or video: {reason}")
+
+
+class VideoTooLongError(ApiError):
+    def __init__(self, measurement: str) -> None:
+        message = f"{measurement} exceeds the duration limit of {VIDEO_MAX_DURATION_SEC} s"
+        super().__init__(422, "video_too_long", message)

@@ -1,4 +1,4 @@
-"""Inspection of a video. Durations come from the packets, because headers can be absent or wrong."""
+"""Inspection of a video. Durations come from its packets, since headers can be absent or wrong."""
 
 import os
 from dataclasses import dataclass
@@ -8,10 +8,10 @@ from pathlib import Path
 from pydantic import BaseModel, ValidationError
 
 from hereabouts.media.ffmpeg_commands import run_ffprobe
-from hereabouts.media.limits import UnreadableMediaError
+from hereabouts.media.limits import UnreadableMediaError, VideoTooLongError
 from hereabouts.media.processed import Size
 
-PROBE_TIMEOUT_SEC = 10
+PROBE_TIMEOUT_SEC = 20
 # A video within the limits has at most 1,800 frames and about 700 packets per other track.
 PROBE_MAX_PACKET_COUNT = 20_000
 HDR_TRANSFER_FUNCTIONS = ("smpte2084", "arib-std-b67")
@@ -120,6 +120,8 @@ def probe_video(path: Path) -> VideoFile:
     except ValidationError as error:
         raise UnreadableMediaError("its headers are invalid") from error
 
+    if len(output.packets) >= PROBE_MAX_PACKET_COUNT:
+        raise VideoTooLongError(f"video of {PROBE_MAX_PACKET_COUNT} packets or more")
     # ffprobe succeeds on a truncated file. It reports one in WebM, but not always in MP4.
     is_mp4 = "mp4" in output.format.format_name
     if has_truncated_box(path) if is_mp4 else result.stderr:

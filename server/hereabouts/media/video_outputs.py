@@ -65,7 +65,7 @@ def scale_to_sdr(frames: FilterableStream, stream: Stream, size: Size) -> Filter
         frames.filter("zscale", transfer="linear", npl=203)
         .filter("format", "gbrpf32le")
         .filter("zscale", primaries="bt709")
-        .filter("tonemap", "mobius", desat=0)
+        .filter("tonemap", "mobius", param=0.6, desat=0)
         .filter("zscale", transfer="bt709", matrix="bt709", range="tv")
         .filter("format", "yuv420p")
     )

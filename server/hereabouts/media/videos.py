@@ -15,7 +15,7 @@ from hereabouts.media.video_outputs import build_poster_output, build_remux_outp
 
 logger = logging.getLogger(__name__)
 
-REMUX_TIMEOUT_SEC = 10
+REMUX_TIMEOUT_SEC = 20
 # Encoders that are asked for 2 Mbps overshoot it.
 CONFORMING_MAX_BIT_RATE = 2_500_000
 CONFORMING_MAX_FRAME_RATE = 60
@@ -38,13 +38,11 @@ def check_limits(source: VideoFile) -> None:
     video = source.video
     max_duration_sec = limits.VIDEO_MAX_DURATION_SEC
     if video.duration_sec > max_duration_sec:
-        message = f"video duration of {video.duration_sec} s exceeds {max_duration_sec} s"
-        raise ApiError(422, "video_too_long", message)
+        raise limits.VideoTooLongError(f"video track of {video.duration_sec} s")
 
     max_audio_duration_sec = max_duration_sec + limits.VIDEO_MAX_AUDIO_OVERHANG_SEC
     if source.audio and source.audio.duration_sec > max_audio_duration_sec:
-        message = f"audio duration of {source.audio.duration_sec} s exceeds {max_duration_sec} s"
-        raise ApiError(422, "video_too_long", message)
+        raise limits.VideoTooLongError(f"audio track of {source.audio.duration_sec} s")
 
     long_edge = max(video.stream.width, video.stream.height)
     if long_edge > limits.VIDEO_MAX_INPUT_EDGE_PX:
