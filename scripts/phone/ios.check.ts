@@ -57,6 +57,16 @@ describe('Xcode project', () => {
     assert.deepEqual(missingResources, []);
   });
 
+  it('compiles every Swift file', () => {
+    const compiledFiles = Object.values(sections.PBXSourcesBuildPhase ?? {})
+      .flatMap(phase => phase.files ?? [])
+      .map(({ comment }) => comment.replace(' in Sources', ''));
+    const swiftFiles = readdirSync('ios/Hereabouts').filter(file =>
+      file.endsWith('.swift'),
+    );
+    assert.deepEqual(compiledFiles.sort(), swiftFiles.sort());
+  });
+
   it('has a well-formed scheme and launch screen', () => {
     for (const xmlPath of [
       'ios/Hereabouts.xcodeproj/xcshareddata/xcschemes/Hereabouts.xcscheme',
@@ -100,6 +110,13 @@ describe('iOS property lists', () => {
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
     ]);
+  });
+
+  it('adopt the scene life cycle, which the iOS 27 SDK requires', () => {
+    const [scene] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    assert.match(scene.UISceneDelegateClassName, /\.SceneDelegate$/);
   });
 
   it('declare no background mode', () => {

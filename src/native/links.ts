@@ -23,16 +23,17 @@ async function getLaunchUrl(): Promise<string | null> {
 
 export function createLinks(): LinkService {
   const listeners = new Set<(url: string) => void>();
+  // iOS reports the tap that launched the app as an event, which can precede the first listener.
+  let pendingUrl: string | null = null;
 
   function emitUrl(url: string) {
+    pendingUrl = listeners.size === 0 ? url : null;
     listeners.forEach(listener => listener(url));
   }
 
   async function handleNotificationEvent({ type, detail }: Event) {
     const url = getNotificationUrl(detail.notification);
-    // iOS also sends an event for the tap that launched the app, which `getInitialUrl` reports.
-    const isLaunchTap = 'initialNotification' in detail;
-    if (type === EventType.PRESS && url !== null && !isLaunchTap) {
+    if (type === EventType.PRESS && url !== null) {
       emitUrl(url);
     }
   }
@@ -46,6 +47,9 @@ export function createLinks(): LinkService {
     getInitialUrl: () => getLaunchUrl().catch(throwUnknownError),
     subscribe(listener) {
       listeners.add(listener);
+      if (pendingUrl !== null) {
+        emitUrl(pendingUrl);
+      }
       return () => {
         listeners.delete(listener);
       };

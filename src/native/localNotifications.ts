@@ -4,6 +4,7 @@ import type {
   LocalNotification,
   LocalNotificationService,
 } from '../device/system';
+import { THEMES } from '../styles/theme';
 import { throwUnknownError } from './deviceErrors';
 
 const ANDROID_CHANNEL = {
@@ -41,7 +42,7 @@ async function displayNotification({
       // Android 7 has no channels.
       importance: ANDROID_CHANNEL.importance,
       smallIcon: 'ic_notification',
-      color: '#FF7A3D',
+      color: THEMES.light.colors.photo,
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
     },
