@@ -35,7 +35,7 @@ def enqueue_push(notification_id: UUID) -> None:
 
 
 def send_push(notification_id: UUID) -> None:
-    """Send the push if the recipient still has pushes enabled and can still see the notification."""
+    """Send the push if the recipient still has pushes enabled and can see the notification."""
     claimed_id = db.session.scalar(
         delete(PendingPush)
         .filter_by(notification_id=notification_id)

@@ -45,7 +45,8 @@ class Spot(Base):
             name="counts_not_negative",
         ),
         UniqueConstraint("author_id", "idempotency_key"),
-        Index(None, "author_id", "created_at", "id"),
+        # `status` lets the feed choose its spots without reading the table.
+        Index("ix_spots_timeline", "author_id", "created_at", "id", postgresql_include=["status"]),
         *map(build_cell_index, range(1, MAX_CELL_PRECISION + 1)),
     )
 
