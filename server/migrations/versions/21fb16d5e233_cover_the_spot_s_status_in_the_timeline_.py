@@ -1,6 +1,5 @@
 """Cover the spot's status in the timeline index"""
 
-import sqlalchemy as sa
 from alembic import op
 
 revision = "21fb16d5e233"
