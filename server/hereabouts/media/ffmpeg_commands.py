@@ -8,8 +8,12 @@ from pathlib import Path
 import ffmpeg
 from ffmpeg.nodes import FilterableStream, OutputStream
 
+from hereabouts.media.limits import VIDEO_MAX_INPUT_EDGE_PX
+
 # Other demuxers, such as those of playlists, open the files or URLs that their input names.
 INPUT_RESTRICTIONS = {"format_whitelist": "mov,matroska", "protocol_whitelist": "file"}
+# The decoder refuses a larger frame before allocating it, also in the middle of a track.
+DECODER_MAX_PIXELS = VIDEO_MAX_INPUT_EDGE_PX**2
 
 
 class FfmpegError(Exception):
@@ -17,7 +21,7 @@ class FfmpegError(Exception):
 
 
 def open_input(path: Path, **options: object) -> FilterableStream:
-    return ffmpeg.input(str(path), **INPUT_RESTRICTIONS, **options)
+    return ffmpeg.input(str(path), max_pixels=DECODER_MAX_PIXELS, **INPUT_RESTRICTIONS, **options)
 
 
 def run_ffmpeg(*outputs: OutputStream, timeout_sec: float) -> None:

@@ -27,3 +27,9 @@ class VideoTooLongError(ApiError):
     def __init__(self, measurement: str) -> None:
         message = f"{measurement} exceeds the duration limit of {VIDEO_MAX_DURATION_SEC} s"
         super().__init__(422, "video_too_long", message)
+
+
+def check_video_edge(edge_px: int) -> None:
+    if edge_px > VIDEO_MAX_INPUT_EDGE_PX:
+        message = f"video edge of {edge_px} px exceeds {VIDEO_MAX_INPUT_EDGE_PX} px"
+        raise ApiError(422, "media_resolution_too_high", message)

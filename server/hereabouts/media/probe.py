@@ -1,88 +1,20 @@
 """Inspection of a video. Durations come from its packets, since headers can be absent or wrong."""
 
+import json
 import os
 from dataclasses import dataclass
-from fractions import Fraction
 from pathlib import Path
 
-from pydantic import BaseModel, ValidationError
+from pydantic import ValidationError
 
-from hereabouts.media.ffmpeg_commands import run_ffprobe
-from hereabouts.media.limits import UnreadableMediaError, VideoTooLongError
-from hereabouts.media.processed import Size
+from hereabouts.media.ffmpeg_commands import DECODER_MAX_PIXELS, FfmpegError, run_ffprobe
+from hereabouts.media.limits import UnreadableMediaError, VideoTooLongError, check_video_edge
+from hereabouts.media.probe_output import ProbeOutput, Stream
 
 PROBE_TIMEOUT_SEC = 20
 # A video within the limits has at most 1,800 frames and about 700 packets per other track.
 PROBE_MAX_PACKET_COUNT = 20_000
-HDR_TRANSFER_FUNCTIONS = ("smpte2084", "arib-std-b67")
 MP4_CONTENT_BOX_TYPES = (b"moov", b"moof", b"mdat")
-
-
-class SideData(BaseModel):
-    displaymatrix: str | None = None
-    rotation: float = 0
-
-
-class Disposition(BaseModel):
-    attached_pic: bool
-
-
-class Stream(BaseModel):
-    index: int
-    codec_type: str = ""
-    codec_name: str = ""
-    time_base: Fraction
-    disposition: Disposition
-    width: int = 0
-    height: int = 0
-    pix_fmt: str = ""
-    sample_aspect_ratio: str = "1:1"
-    field_order: str = "progressive"
-    color_transfer: str = ""
-    sample_rate: int = 0
-    channels: int = 0
-    side_data_list: list[SideData] = []
-
-    @property
-    def is_hdr(self) -> bool:
-        return self.color_transfer in HDR_TRANSFER_FUNCTIONS
-
-    @property
-    def display_matrix(self) -> SideData:
-        return next((entry for entry in self.side_data_list if entry.displaymatrix), SideData())
-
-    @property
-    def is_mirrored(self) -> bool:
-        if self.display_matrix.displaymatrix is None:
-            return False
-        # Each row is an offset followed by three coefficients.
-        rows = [row.split() for row in self.display_matrix.displaymatrix.strip().splitlines()]
-        return int(rows[0][1]) * int(rows[1][2]) < int(rows[0][2]) * int(rows[1][1])
-
-    @property
-    def display_size(self) -> Size:
-        width = max(1, round(self.width * Fraction(self.sample_aspect_ratio.replace(":", "/"))))
-        is_sideways = round(self.display_matrix.rotation) % 180 == 90
-        return (self.height, width) if is_sideways else (width, self.height)
-
-
-class Packet(BaseModel):
-    stream_index: int
-    pts: int | None = None
-    duration: int = 0
-    size: int
-    flags: str
-
-
-class Container(BaseModel):
-    format_name: str
-    start_time: float = 0
-
-
-class ProbeOutput(BaseModel):
-    format: Container
-    streams: list[Stream]
-    packets: list[Packet] = []
 
 
 @dataclass(frozen=True)
@@ -109,12 +41,17 @@ class VideoFile:
 
 
 def probe_video(path: Path) -> VideoFile:
-    result = run_ffprobe(
-        path,
-        *("-show_format", "-show_streams", "-read_intervals", f"%+#{PROBE_MAX_PACKET_COUNT}"),
-        *("-show_entries", "packet=stream_index,pts,duration,size,flags"),
-        timeout_sec=PROBE_TIMEOUT_SEC,
-    )
+    try:
+        result = run_ffprobe(
+            path,
+            *("-max_pixels", str(DECODER_MAX_PIXELS), "-show_format", "-show_streams"),
+            *("-read_intervals", f"%+#{PROBE_MAX_PACKET_COUNT}"),
+            *("-show_entries", "packet=stream_index,pts,duration,size,flags"),
+            timeout_sec=PROBE_TIMEOUT_SEC,
+        )
+    except FfmpegError:
+        check_declared_size(path)
+        raise
     try:
         output = ProbeOutput.model_validate_json(result.stdout)
     except ValidationError as error:
@@ -133,6 +70,14 @@ def probe_video(path: Path) -> VideoFile:
         raise UnreadableMediaError("it has no video track")
     audio = next((track for track in tracks if is_audio_stream(track.stream)), None)
     return VideoFile(path, video, audio)
+
+
+def check_declared_size(path: Path) -> None:
+    """Name the limit if a frame above `DECODER_MAX_PIXELS` is the reason for a failed probe."""
+    arguments = ("-skip_frame", "all", "-show_entries", "stream=width,height")
+    result = run_ffprobe(path, *arguments, timeout_sec=PROBE_TIMEOUT_SEC)
+    for stream in json.loads(result.stdout)["streams"]:
+        check_video_edge(max(stream.get("width", 0), stream.get("height", 0)))
 
 
 def is_video_stream(stream: Stream) -> bool:

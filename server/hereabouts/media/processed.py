@@ -7,10 +7,11 @@ from PIL import Image
 
 from hereabouts.media.models import MediaFile, MediaType
 
-# The short edge fills a 120 pt grid cell at three pixels per point.
-THUMBNAIL_SHORT_EDGE_PX = 360
-THUMBNAIL_LONG_EDGE_PX = 720
-THUMBNAIL_QUALITY = 65
+# The short edge fills a 120 pt grid cell at three pixels per point. It is also a quarter of a
+# 2048x1536 photo's, and a whole factor needs no resampling pass.
+THUMBNAIL_SHORT_EDGE_PX = 384
+THUMBNAIL_LONG_EDGE_PX = 768
+THUMBNAIL_QUALITY = 60
 
 Size = tuple[int, int]
 
@@ -38,5 +39,5 @@ def write_thumbnail(image: Image.Image, output_directory: Path) -> Path:
     path = output_directory / MediaFile.THUMBNAIL
     size = fit_thumbnail_size(image.size)
     thumbnail = image.resize(size, Image.Resampling.HAMMING, reducing_gap=1)
-    thumbnail.save(path, quality=THUMBNAIL_QUALITY, optimize=True)
+    thumbnail.save(path, quality=THUMBNAIL_QUALITY)
     return path

@@ -11,7 +11,8 @@ from hereabouts.media.limits import (
     VIDEO_MAX_LONG_EDGE_PX,
     VIDEO_MAX_SHORT_EDGE_PX,
 )
-from hereabouts.media.probe import Stream, VideoFile
+from hereabouts.media.probe import VideoFile
+from hereabouts.media.probe_output import Stream
 from hereabouts.media.processed import Size, fit_size, fit_thumbnail_size
 
 AAC_MAX_SAMPLES_PER_PACKET = 2048

@@ -44,10 +44,7 @@ def check_limits(source: VideoFile) -> None:
     if source.audio and source.audio.duration_sec > max_audio_duration_sec:
         raise limits.VideoTooLongError(f"audio track of {source.audio.duration_sec} s")
 
-    long_edge = max(video.stream.width, video.stream.height)
-    if long_edge > limits.VIDEO_MAX_INPUT_EDGE_PX:
-        message = f"video edge of {long_edge} px exceeds {limits.VIDEO_MAX_INPUT_EDGE_PX} px"
-        raise ApiError(422, "media_resolution_too_high", message)
+    limits.check_video_edge(max(video.stream.width, video.stream.height))
 
     max_frame_rate = limits.VIDEO_MAX_INPUT_FRAME_RATE
     if video.packet_rate > max_frame_rate * FRAME_RATE_TOLERANCE:

@@ -91,8 +91,11 @@ def test_audio_overhang_above_100_ms_is_refused(assert_refused):
     assert_refused(content, "video_too_long")
 
 
-def test_video_above_4096_px_is_refused(assert_refused):
-    assert_refused(generate_video(size=(4098, 16)), "media_resolution_too_high")
+@pytest.mark.parametrize("size", [(4098, 16), (7680, 4320)])
+def test_video_above_4096_px_is_refused(assert_refused, size):
+    content = generate_video(f"-s {size[0]}x{size[1]} -frames:v 2")
+
+    assert_refused(content, "media_resolution_too_high")
 
 
 def test_video_above_120_fps_is_refused(assert_refused):
