@@ -27,8 +27,8 @@ export const PALETTES: Record<PaletteName, Palette> = {
     halo: '#ffffff',
   },
   dark: {
-    water: '#0e1b2d',
-    land: '#1f2228',
+    water: '#11233c',
+    land: '#2d313a',
     urban: '#25282f',
     park: '#1d3024',
     building: '#2d3038',
