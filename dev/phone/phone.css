@@ -181,3 +181,8 @@ video {
 .map-attribution::before {
   content: '© OpenStreetMap · Natural Earth · NASA';
 }
+
+/* A phone's multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

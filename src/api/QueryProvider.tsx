@@ -48,7 +48,10 @@ export function QueryProvider({
         persister,
         buster: `${CACHE_FORMAT_VERSION}:${userId}`,
         maxAge: Infinity,
-        dehydrateOptions: { shouldDehydrateQuery },
+        dehydrateOptions: {
+          shouldDehydrateQuery,
+          shouldDehydrateMutation: () => false,
+        },
       }}
     >
       {children}

@@ -8,7 +8,7 @@ import type { Page } from './types';
 
 /**
  * Applies `update` to every matching query that has data. A fetch in progress may return
- * older data, so `update` runs again after it and must be idempotent.
+ * or revert to older data, so `update` runs again after it and must be idempotent.
  */
 export function updateCachedData<Data>(
   queryClient: QueryClient,
@@ -25,7 +25,7 @@ export function updateCachedData<Data>(
     };
     applyUpdate();
     if (query.state.fetchStatus === 'fetching') {
-      query.promise?.then(applyUpdate, () => {});
+      query.promise?.then(applyUpdate, applyUpdate);
     }
   }
 }

@@ -13,6 +13,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   handle_locked: 'You can change your handle once every 30 days.',
   handle_taken: 'That handle is taken.',
   spot_not_found: 'This spot has been removed.',
+  user_not_found: "This account isn't available.",
 };
 
 const RATE_LIMIT_MESSAGES: Record<string, string> = {

@@ -34,21 +34,28 @@ export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
   });
 }
 
+export function updateListedSpot(
+  queryClient: QueryClient,
+  spotId: string,
+  changes: Partial<Spot>,
+): void {
+  updateCachedItems<Spot>(queryClient, SPOT_LISTS, spots =>
+    spots.map(spot => (spot.id === spotId ? { ...spot, ...changes } : spot)),
+  );
+}
+
+/** Changes a spot in its detail and in every list. */
 export function updateCachedSpot(
   queryClient: QueryClient,
   spotId: string,
   changes: Partial<Spot>,
 ): void {
-  const applyChanges = (spot: Spot): Spot =>
-    spot.id === spotId ? { ...spot, ...changes } : spot;
-  updateCachedData(
+  updateCachedData<Spot>(
     queryClient,
     { queryKey: buildSpotKey(spotId), exact: true },
-    applyChanges,
+    spot => ({ ...spot, ...changes }),
   );
-  updateCachedItems<Spot>(queryClient, SPOT_LISTS, spots =>
-    spots.map(applyChanges),
-  );
+  updateListedSpot(queryClient, spotId, changes);
 }
 
 /** Removes a deleted or hidden spot from every list. An open detail shows it as removed. */

@@ -1,9 +1,17 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../device/system';
+import { commentDraftsSlice } from './commentDrafts';
 import { preferencesSlice } from './preferences';
+import { pushSetupSlice } from './pushSetup';
+import { recentSearchesSlice } from './recentSearches';
 import { readStoredValue, writeStoredValue } from './storedValue';
 
-const rootReducer = combineSlices(preferencesSlice);
+const rootReducer = combineSlices(
+  commentDraftsSlice,
+  pushSetupSlice,
+  recentSearchesSlice,
+  preferencesSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

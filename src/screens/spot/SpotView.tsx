@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSpot } from '../../api/spotDetail';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { useTheme } from '../../styles/useTheme';
+import { SpotSkeleton } from './components/SpotSkeleton';
+import { SpotThread } from './components/SpotThread';
+
+interface SpotViewProps {
+  spotId: string;
+  onClose(): void;
+}
+
+/** The content of the Spot sheet and of the detail screen, in every state. */
+export function SpotView({ spotId, onClose }: SpotViewProps): ReactElement {
+  const { tw } = useTheme();
+  const { data: spot, error, isFetching, refetch } = useSpot(spotId);
+
+  if (spot) {
+    return <SpotThread spot={spot} onRefresh={refetch} onRemoved={onClose} />;
+  }
+  return (
+    <ScrollView contentContainerStyle={tw`grow`}>
+      {spot === null ? (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title="Spot removed"
+          description="This spot is no longer on the map."
+          action={{ label: 'Go back', onPress: () => onClose() }}
+        />
+      ) : error && !isFetching ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <SpotSkeleton />
+      )}
+    </ScrollView>
+  );
+}

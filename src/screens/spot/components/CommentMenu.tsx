@@ -1,0 +1,70 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import {
+  deleteComment,
+  removeCommentFromCache,
+  type Comment,
+} from '../../../api/comments';
+import { useUserId } from '../../../auth/AuthContext';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { MenuButton } from '../../../components/MenuButton';
+import type { MenuItem } from '../../../components/MenuSheet';
+import { useSpotNavigation } from '../hooks/useSpotNavigation';
+
+interface CommentMenuProps {
+  comment: Comment;
+  spotAuthorId: string;
+}
+
+export function CommentMenu({
+  comment,
+  spotAuthorId,
+}: CommentMenuProps): ReactElement {
+  const queryClient = useQueryClient();
+  const viewerId = useUserId();
+  const { openProfile } = useSpotNavigation();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const items: MenuItem[] = [
+    {
+      icon: 'account-outline',
+      label: 'View profile',
+      onPress: () => openProfile(comment.authorId),
+    },
+  ];
+  if (viewerId === comment.authorId || viewerId === spotAuthorId) {
+    items.push({
+      icon: 'trash-can-outline',
+      label: 'Delete comment',
+      isDestructive: true,
+      onPress: () => setIsConfirmingDeletion(true),
+    });
+  }
+
+  // Removing the comment unmounts this menu, so it waits until the dialog has closed.
+  function finishDeletion(isDeleted: boolean): void {
+    setIsConfirmingDeletion(false);
+    if (isDeleted) {
+      removeCommentFromCache(queryClient, comment);
+    }
+  }
+
+  return (
+    <>
+      <MenuButton
+        label={`Options for the comment by @${comment.authorHandle}`}
+        items={items}
+      />
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          title="Delete this comment?"
+          description="You can't undo this."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteComment(comment.id)}
+          onClosed={finishDeletion}
+        />
+      )}
+    </>
+  );
+}

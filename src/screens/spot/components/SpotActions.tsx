@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { describeError } from '../../../api/errorMessages';
+import { useReaction } from '../../../api/reactions';
+import type { Spot } from '../../../api/spotDetail';
+import { useToast } from '../../../components/Toast';
+import { useDevice } from '../../../device/DeviceContext';
+import { useTheme } from '../../../styles/useTheme';
+import { formatCount, formatQuantity } from '../../../utils/format';
+import { ActionPill } from './ActionPill';
+
+/** Below this window width, Share is an icon only, so that the row stays on one line. */
+const SHARE_LABEL_MIN_WIDTH = 375;
+
+interface SpotActionsProps {
+  spot: Spot;
+  onCommentsPress(): void;
+}
+
+export function SpotActions({
+  spot,
+  onCommentsPress,
+}: SpotActionsProps): ReactElement {
+  const { tw } = useTheme();
+  const { width } = useWindowDimensions();
+  const { share } = useDevice();
+  const showToast = useToast();
+  const { likeCount, dislikeCount, viewerReaction, toggleReaction } =
+    useReaction(spot, error => showToast(describeError(error)));
+  const isLiked = viewerReaction === 'like';
+  const isDisliked = viewerReaction === 'dislike';
+
+  function shareSpot(): void {
+    share
+      .shareUrl(spot.shareUrl)
+      .catch(() => showToast("Couldn't open the share sheet."));
+  }
+
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      <ActionPill
+        aria-label={`${isLiked ? 'Remove like' : 'Like'}, ${formatQuantity(likeCount, 'like')}`}
+        icon={isLiked ? 'thumb-up' : 'thumb-up-outline'}
+        text={formatCount(likeCount)}
+        isActive={isLiked}
+        onPress={() => toggleReaction('like')}
+      />
+      <ActionPill
+        aria-label={`${isDisliked ? 'Remove dislike' : 'Dislike'}, ${formatQuantity(dislikeCount, 'dislike')}`}
+        icon={isDisliked ? 'thumb-down' : 'thumb-down-outline'}
+        text={formatCount(dislikeCount)}
+        isActive={isDisliked}
+        onPress={() => toggleReaction('dislike')}
+      />
+      <ActionPill
+        aria-label={`Comment, ${formatQuantity(spot.commentCount, 'comment')}`}
+        icon="comment-outline"
+        text={formatCount(spot.commentCount)}
+        onPress={() => onCommentsPress()}
+      />
+      <ActionPill
+        aria-label="Share"
+        icon="share-variant-outline"
+        text={width >= SHARE_LABEL_MIN_WIDTH ? 'Share' : undefined}
+        onPress={shareSpot}
+        style={tw`ml-auto`}
+      />
+    </View>
+  );
+}

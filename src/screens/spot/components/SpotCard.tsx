@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { Spot } from '../../../api/spotDetail';
+import { AppText } from '../../../components/AppText';
+import { useTheme } from '../../../styles/useTheme';
+import { formatAge, formatCoordinate } from '../../../utils/format';
+import { SpotActions } from './SpotActions';
+import { SpotAuthorRow } from './SpotAuthorRow';
+import { SpotMedia } from './SpotMedia';
+
+interface SpotCardProps {
+  spot: Spot;
+  isInView: boolean;
+  onOpen(spotId: string): void;
+}
+
+/** A spot in the feed. */
+export const SpotCard = memo(function Card({
+  spot,
+  isInView,
+  onOpen,
+}: SpotCardProps) {
+  const { tw } = useTheme();
+  const place = spot.placeLabel ?? formatCoordinate(spot);
+  return (
+    <View role="article" style={tw`gap-2 px-4 pb-5`}>
+      <SpotAuthorRow
+        spot={spot}
+        subtitle={`${place} · ${formatAge(spot.createdAt, 'short')}`}
+      />
+      <SpotMedia spot={spot} isInView={isInView} />
+      <View style={tw`gap-2.5 mt-1`}>
+        {spot.caption !== '' && <AppText>{spot.caption}</AppText>}
+        <SpotActions spot={spot} onCommentsPress={() => onOpen(spot.id)} />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,86 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { FlatList, TextInput } from 'react-native';
+import { useComments, type Comment } from '../../../api/comments';
+import type { Spot } from '../../../api/spotDetail';
+import { AppText } from '../../../components/AppText';
+import { PagedList } from '../../../components/PagedList';
+import { RowsSkeleton } from '../../../components/RowsSkeleton';
+import { useTheme } from '../../../styles/useTheme';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+import { SpotSummary } from './SpotSummary';
+
+/** The part of the summary that stays in view above the comments: the action row. */
+const ACTION_ROW_HEIGHT = 64;
+/** The approximate height of the summary below its media. */
+const SUMMARY_FOOTER_HEIGHT = 140;
+
+interface SpotThreadProps {
+  spot: Spot;
+  onRefresh(): Promise<unknown>;
+  onRemoved(): void;
+}
+
+/** A spot, its comments and the comment field. The parent keeps it above the keyboard. */
+export function SpotThread({
+  spot,
+  onRefresh,
+  onRemoved,
+}: SpotThreadProps): ReactElement {
+  const { tw } = useTheme();
+  const commentsQuery = useComments(spot.id);
+  const listRef = useRef<FlatList<Comment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [isMediaInView, setIsMediaInView] = useState(true);
+
+  function scrollToComments(): void {
+    listRef.current?.scrollToOffset({
+      offset: summaryHeight - ACTION_ROW_HEIGHT,
+    });
+  }
+
+  return (
+    <>
+      <PagedList
+        ref={listRef}
+        query={commentsQuery}
+        onRefresh={onRefresh}
+        onScroll={({ nativeEvent }) =>
+          setIsMediaInView(
+            nativeEvent.contentOffset.y < summaryHeight - SUMMARY_FOOTER_HEIGHT,
+          )
+        }
+        ListHeaderComponent={
+          <SpotSummary
+            spot={spot}
+            isMediaInView={isMediaInView}
+            onCommentsPress={() => {
+              scrollToComments();
+              inputRef.current?.focus();
+            }}
+            onRemoved={onRemoved}
+            onLayout={event =>
+              setSummaryHeight(event.nativeEvent.layout.height)
+            }
+          />
+        }
+        renderItem={({ item }) => (
+          <CommentRow comment={item} spotAuthorId={spot.authorId} />
+        )}
+        skeleton={<RowsSkeleton rowCount={2} avatarSize={32} />}
+        empty={
+          <AppText color="foreground-muted" style={tw`px-4 py-3 text-center`}>
+            No comments yet. Be the first.
+          </AppText>
+        }
+        contentContainerStyle={tw`pb-2`}
+      />
+      <CommentComposer
+        spotId={spot.id}
+        inputRef={inputRef}
+        onSent={scrollToComments}
+      />
+    </>
+  );
+}
