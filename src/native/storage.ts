@@ -37,8 +37,10 @@ export const secureStorage: KeyValueStorage = {
       await removeSecret(key);
       return null;
     }
+    // Android can lose a keystore key for good. Rejecting would then block every
+    // launch, whereas a missing secret is replaced at the next sign-in.
     const credentials = await getGenericPassword({ service: key }).catch(
-      throwUnknownError,
+      () => null,
     );
     return credentials ? credentials.password : null;
   },

@@ -1,3 +1,4 @@
+import * as Keychain from 'react-native-keychain';
 import { secureStorage, storage } from '../../src/native/storage';
 
 const mockDatabase = new Map();
@@ -13,7 +14,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   STORAGE_TYPE: {},
-  getGenericPassword: async ({ service }) => mockKeychain.get(service) ?? false,
+  getGenericPassword: jest.fn(
+    async ({ service }) => mockKeychain.get(service) ?? false,
+  ),
   resetGenericPassword: async ({ service }) => mockKeychain.delete(service),
   setGenericPassword: async (username, password, { service }) =>
     mockKeychain.set(service, { username, password }),
@@ -47,4 +50,10 @@ test('a secret that survived a reinstall is discarded', async () => {
   mockDatabase.clear();
   expect(await secureStorage.getItem('session')).toBeNull();
   expect(mockKeychain.size).toBe(0);
+});
+
+test('a secret that cannot be decrypted counts as absent', async () => {
+  await secureStorage.setItem('session', 'secret');
+  Keychain.getGenericPassword.mockRejectedValueOnce(new Error('Wrong key'));
+  expect(await secureStorage.getItem('session')).toBeNull();
 });
