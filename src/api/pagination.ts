@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -16,6 +17,8 @@ interface PagedQueryOptions {
   path: string;
   params?: Record<string, string>;
   enabled?: boolean;
+  /** Shows the previous key's pages until the new key has loaded. */
+  keepsPreviousData?: boolean;
 }
 
 export function usePagedQuery<ResponsePage extends Page<unknown>>({
@@ -23,10 +26,12 @@ export function usePagedQuery<ResponsePage extends Page<unknown>>({
   path,
   params,
   enabled,
+  keepsPreviousData,
 }: PagedQueryOptions): PagedQuery<ResponsePage> {
   return useInfiniteQuery({
     queryKey,
     enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     initialPageParam: null as string | null,
     getNextPageParam: (page: ResponsePage) => page.nextCursor,
     queryFn: async ({ pageParam, signal }) => {

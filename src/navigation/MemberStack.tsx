@@ -1,19 +1,36 @@
 import type { ReactElement } from 'react';
+import { CapturePreviewScreen } from '../screens/camera/CapturePreviewScreen';
+import { usePushRegistration } from '../notifications/usePushRegistration';
+import { useRealtimeUpdates } from '../notifications/useRealtimeUpdates';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { FollowListScreen } from '../screens/profile/FollowListScreen';
 import { UserProfileScreen } from '../screens/profile/UserProfileScreen';
+import { UserSpotsScreen } from '../screens/profile/UserSpotsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpotDetailScreen } from '../screens/spot/SpotDetailScreen';
+import { UploadQueueProvider } from '../uploads/UploadQueueProvider';
 import { MainTabs } from './MainTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function MemberStack(): ReactElement {
+  useRealtimeUpdates();
+  usePushRegistration();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
-      <Stack.Screen name="UserProfile" component={UserProfileScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-    </Stack.Navigator>
+    <UploadQueueProvider>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen
+          name="CapturePreview"
+          component={CapturePreviewScreen}
+          options={{ animation: 'none', gestureEnabled: false }}
+        />
+        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+        <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+        <Stack.Screen name="UserSpots" component={UserSpotsScreen} />
+        <Stack.Screen name="FollowList" component={FollowListScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </UploadQueueProvider>
   );
 }

@@ -3,6 +3,7 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Capture } from './capture';
 import type { Coordinate } from './geo';
 
 export interface MapFocus extends Coordinate {
@@ -23,8 +24,11 @@ export type RootParams = {
   SignInCode: { email: string };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CapturePreview: { capture: Capture };
   SpotDetail: { spotId: string };
   UserProfile: { userId: string };
+  UserSpots: { userId: string };
+  FollowList: { userId: string; kind: 'followers' | 'following' };
   EditProfile: undefined;
   Settings: undefined;
 };

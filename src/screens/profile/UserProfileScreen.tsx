@@ -1,6 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useUser } from '../../api/users';
+import { useUserId } from '../../auth/AuthContext';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../../utils/routes';
+import {
+  ProfileHeader,
+  ProfileHeaderSkeleton,
+} from './components/ProfileHeader';
+import { UserMenu } from './components/UserMenu';
+import { UserSpotGrid } from './components/UserSpotGrid';
 
-export function UserProfileScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function UserProfileScreen({
+  route,
+}: ScreenProps<'UserProfile'>): ReactElement {
+  const { userId } = route.params;
+  const navigation = useNavigation();
+  const { data: user, error, isFetching, refetch } = useUser(userId);
+  const isViewer = userId === useUserId();
+
+  function renderContent(): ReactElement {
+    if (user === null) {
+      return (
+        <EmptyState
+          icon="account-off-outline"
+          title="This account isn't available."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      );
+    }
+    if (!user && error && !isFetching) {
+      return <ErrorState error={error} onRetry={refetch} />;
+    }
+    return (
+      <UserSpotGrid
+        userId={userId}
+        onRefresh={refetch}
+        ListHeaderComponent={
+          user ? <ProfileHeader user={user} /> : <ProfileHeaderSkeleton />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={user ? `@${user.handle}` : 'Profile'}
+        trailing={user && !isViewer && <UserMenu user={user} />}
+      />
+      {renderContent()}
+    </Screen>
+  );
 }
