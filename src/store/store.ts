@@ -5,8 +5,10 @@ import { preferencesSlice } from './preferences';
 import { pushSetupSlice } from './pushSetup';
 import { recentSearchesSlice } from './recentSearches';
 import { readStoredValue, writeStoredValue } from './storedValue';
+import { uploadQueueSlice } from './uploadQueue';
 
 const rootReducer = combineSlices(
+  uploadQueueSlice,
   commentDraftsSlice,
   pushSetupSlice,
   recentSearchesSlice,

@@ -61,6 +61,13 @@ export function formatDuration(seconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${remainder}`;
 }
 
+/** "±6 m", "±1.2 km". */
+export function formatAccuracy(accuracyM: number): string {
+  return accuracyM < 1000
+    ? `±${Math.ceil(accuracyM)} m`
+    : `±${(accuracyM / 1000).toFixed(1)} km`;
+}
+
 /** "41.92110° N, 87.63395° W". */
 export function formatCoordinate({ lat, lng }: Coordinate): string {
   const latitude = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`;

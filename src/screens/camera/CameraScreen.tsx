@@ -1,6 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { ColorSchemeOverride } from '../../styles/useTheme';
+import { CameraGate } from './components/CameraGate';
+import { CameraIntroduction } from './components/CameraIntroduction';
+import { SpotCamera } from './components/SpotCamera';
 
 export function CameraScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { goBack } = useNavigation();
+  return (
+    <ColorSchemeOverride value="dark">
+      <FocusedStatusBar isOverDarkContent />
+      <CameraGate
+        introduction={<CameraIntroduction />}
+        onClose={goBack}
+        renderCamera={facings => (
+          <SpotCamera facings={facings} onClose={goBack} />
+        )}
+      />
+    </ColorSchemeOverride>
+  );
 }

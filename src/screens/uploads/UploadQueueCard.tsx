@@ -1,5 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../styles/useTheme';
+import { usePendingUploads } from '../../uploads/UploadQueueProvider';
+import { UploadProgressBar } from './components/UploadProgressBar';
+import { UploadThumbnail } from './components/UploadThumbnail';
+import { UploadQueueSheet } from './UploadQueueSheet';
+import { summarizeQueue } from './uploadStatus';
 
-export function UploadQueueCard(): ReactElement | null {
-  return null;
+/** Summarises the queue and opens its list. Takes no space while the queue is empty. */
+export function UploadQueueCard(): ReactElement {
+  const { tw } = useTheme();
+  const summary = summarizeQueue(usePendingUploads(), useIsOnline());
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  return (
+    <>
+      {summary && (
+        <Touchable
+          accessibilityHint="Opens your uploads."
+          onPress={() => setIsListOpen(true)}
+          style={tw`self-stretch flex-row items-center gap-3 p-2.5 rounded-media bg-surface floating`}
+        >
+          <UploadThumbnail upload={summary.upload} />
+          <View style={tw`flex-1`}>
+            <AppText weight="semibold">{summary.title}</AppText>
+            {summary.description === null ? (
+              <UploadProgressBar upload={summary.upload} />
+            ) : (
+              <AppText variant="caption" color="foreground-muted">
+                {summary.description}
+              </AppText>
+            )}
+          </View>
+          <Icon name="chevron-right" color="foreground-muted" />
+        </Touchable>
+      )}
+      {isListOpen && <UploadQueueSheet onClosed={() => setIsListOpen(false)} />}
+    </>
+  );
 }

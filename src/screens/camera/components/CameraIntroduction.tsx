@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { usePermission } from '../../../hooks/usePermission';
+import { useTheme } from '../../../styles/useTheme';
+import { InfoRow } from './InfoRow';
+
+export function CameraIntroduction(): ReactElement {
+  const { tw } = useTheme();
+  const { requestPermission } = usePermission('camera');
+  return (
+    <View style={tw`grow gap-5 px-5`}>
+      <View style={tw`grow justify-center gap-5`}>
+        <View style={tw`gap-2`}>
+          <AppText role="heading" variant="title">
+            Pin what you see
+          </AppText>
+          <AppText color="foreground-muted">
+            Your phone will ask you for three things.
+          </AppText>
+        </View>
+        <InfoRow
+          icon="camera-outline"
+          title="Camera"
+          description="Tap for a photo. Hold for a video of up to 15 seconds."
+        />
+        <InfoRow
+          icon="map-marker-outline"
+          title="Precise location"
+          description="A spot goes on the public map, exactly where you took it."
+        />
+        <InfoRow
+          icon="microphone-outline"
+          title="Microphone"
+          description="Optional. Without it, your videos are silent."
+        />
+      </View>
+      <Button label="Continue" onPress={requestPermission} />
+    </View>
+  );
+}
