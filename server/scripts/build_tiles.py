@@ -50,7 +50,7 @@ def read_country_layers(directory: Path, places: list[SourcePlace]) -> Layers:
 
 
 def read_detail_layers(directory: Path) -> Layers:
-    layers = defaultdict(list)
+    layers: Layers = defaultdict(list)
     for layer, name in {
         "urban": "cultural/ne_10m_urban_areas",
         "lakes": "physical/ne_10m_lakes",

@@ -21,7 +21,7 @@ class NearbyPlace(NamedTuple):
 
 
 def match_places_in_bounds(bounds: Bounds) -> ColumnElement[bool]:
-    lng_conditions = [Place.lng.between(bounds.west, bounds.east)]
+    lng_conditions: list[ColumnElement[bool]] = [Place.lng.between(bounds.west, bounds.east)]
     if bounds.west <= -180:
         lng_conditions.append(Place.lng >= bounds.west + 360)
     if bounds.east >= 180:

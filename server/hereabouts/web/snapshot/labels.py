@@ -41,6 +41,14 @@ class Box(NamedTuple):
         return min(self.left, self.top, right_gap, bottom_gap) >= margin
 
 
+def list_text_tops(x: float, y: float, font_size: float, pin_boxes: list[Box]) -> list[float]:
+    """List the positions to try: below the dot, above it, and below a pin that covers it."""
+    dot_box = Box(x, y, x, y)
+    covering_pins = [box for box in pin_boxes if box.is_near(dot_box, TEXT_OFFSET)]
+    below_pins = [box.bottom + TEXT_OFFSET for box in covering_pins]
+    return [y + TEXT_OFFSET, y - TEXT_OFFSET - font_size, *below_pins]
+
+
 def draw_labels(
     image: Image.Image,
     viewport: Viewport,
@@ -48,7 +56,7 @@ def draw_labels(
     labels: Iterable[Label],
     pin_boxes: list[Box],
 ) -> None:
-    """Draw each label, in order of priority, below or above its dot if either position is free."""
+    """Draw each label, in order of priority, at its first free position."""
     canvas = ImageDraw.Draw(image)
     label_boxes: list[Box] = []
     fonts: dict[float, ImageFont.FreeTypeFont] = {}
@@ -70,7 +78,7 @@ def draw_labels(
         half_width = font.getlength(label.text) / PIXELS_PER_POINT / 2
         positions = [
             Box(x - half_width, top, x + half_width, top + label.font_size)
-            for top in (y + TEXT_OFFSET, y - TEXT_OFFSET - label.font_size)
+            for top in list_text_tops(x, y, label.font_size, pin_boxes)
         ]
         box = next(filter(is_free, positions), None)
         if box is None:

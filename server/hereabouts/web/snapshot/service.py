@@ -12,6 +12,7 @@ from hereabouts.web.snapshot.viewport import Viewport
 WIDTH = 360
 HEIGHT = 180
 WIDTH_KM = 320
+REMOTE_AREA_WIDTH_KM = 1600
 # The page overlays its pin with the tip at the centre.
 PIN_BOX = Box(WIDTH / 2 - 11, HEIGHT / 2 - 27, WIDTH / 2 + 11, HEIGHT / 2 - 1)
 # Rounding moves the centre by at most 1 point, far less than the error of the bundled tiles.
@@ -23,6 +24,8 @@ LARGE_CITY_POPULATION = 500_000
 @lru_cache(maxsize=256)
 def render_snapshot(lat: float, lng: float, theme: str) -> bytes:
     viewport = Viewport(lat, lng, WIDTH_KM, WIDTH, HEIGHT)
+    if not list_largest_settlements(viewport.bounds, limit=1):
+        viewport = Viewport(lat, lng, REMOTE_AREA_WIDTH_KM, WIDTH, HEIGHT)
     labels = [
         Label(
             place.name,

@@ -56,5 +56,6 @@ class Viewport:
         lngs, lats = np.asarray(coordinates, np.float64).reshape(-1, 2).T
         x_radians = np.radians((lngs - self.lng + 180) % 360 - 180)
         y_radians = project_lat(self.center_lat) - project_lat(lats)
-        offsets = np.column_stack([x_radians, y_radians]) * self.points_per_radian
-        return offsets + np.array([self.width / 2, self.height / 2])
+        xs = self.width / 2 + x_radians * self.points_per_radian
+        ys = self.height / 2 + y_radians * self.points_per_radian
+        return np.column_stack([xs, ys])

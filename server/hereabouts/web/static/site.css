@@ -124,7 +124,7 @@ strong,
 }
 
 .site-footer a {
-  padding: 13px 10px;
+  padding: 13px 7px;
   text-decoration: none;
 }
 

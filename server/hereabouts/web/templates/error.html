@@ -1,13 +1,14 @@
 {% extends "base.html" %}
 {% from "icons.html" import render_icon %}
 
-{% if status == 410 %}
+{% if error.code == "spot_removed" %}
   {% set icon, heading = "map-marker-off-outline", "Spot removed" %}
   {% set explanation = "This spot is no longer on the map." %}
-{% elif status == 404 %}
-  {% set icon, heading = "map-search-outline", "Nothing here" %}
+{% elif error.status in (404, 410) %}
+  {% set icon = "map-search-outline" %}
+  {% set heading = "Spot not found" if error.code == "spot_not_found" else "Page not found" %}
   {% set explanation = "Check that you have the whole link, or ask for it again." %}
-{% elif status == 429 %}
+{% elif error.status == 429 %}
   {% set icon, heading = "clock-outline", "Too many tries" %}
   {% set explanation = "Wait a little while, then try again." %}
 {% else %}
@@ -22,7 +23,7 @@
   <span class="icon-tile">{{ render_icon(icon) }}</span>
   <h1>{{ heading }}</h1>
   <p class="muted">{{ explanation }}</p>
-  {% if status >= 500 %}
+  {% if error.status >= 500 %}
     <a class="button" href="">Try again</a>
   {% else %}
     <a class="button" href="/">About Hereabouts</a>

@@ -20,8 +20,8 @@
     <h1>Real photos and videos, pinned right where they happened.</h1>
     <ul class="features">
       {% for icon, heading, explanation in [
-        ("camera-outline", "Taken on the spot", "A photo or a 15-second video, straight from the camera."),
-        ("earth", "One live world map", "Zoom from your street out to the whole globe."),
+        ("camera-outline", "Taken on the spot", "A photo or a 15-second video."),
+        ("earth", "One live world map", "From your street to the whole globe."),
         ("clock-outline", "Newest first, always", "Free. No ads. No ranking."),
       ] %}
         <li>

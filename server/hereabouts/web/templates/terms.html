@@ -31,7 +31,7 @@
   </p>
 
   <h2 id="rules">Community rules</h2>
-  <p>We don’t tolerate objectionable content or abusive behaviour. Don’t use Hereabouts to:</p>
+  <p>We don’t tolerate objectionable content or abusive behaviour. Never:</p>
   <ul>
     <li>reveal where someone lives, or follow or track anyone</li>
     <li>bully, harass or threaten people, or attack them for who they are</li>
