@@ -24,9 +24,11 @@ export const SpotGridCell = memo(function GridCell({
 }: SpotGridCellProps) {
   const { tw } = useTheme();
   const kind = spot.mediaType === 'video' ? 'Video' : 'Photo';
+  const duration =
+    spot.durationSec === null ? '' : `, ${formatDuration(spot.durationSec)}`;
   return (
     <Touchable
-      aria-label={`${kind} spot, ${formatAge(spot.createdAt, 'long')}`}
+      aria-label={`${kind} spot, ${formatAge(spot.createdAt, 'long')}${duration}`}
       onPress={() => onPress(spot.id)}
       style={tw`w-1/3 p-0.5`}
     >

@@ -87,6 +87,10 @@ function createTheme(colorScheme: ColorScheme, colors: Theme['colors']): Theme {
       plugin(({ addUtilities }) =>
         addUtilities({
           floating: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.14)' },
+          // The border separates a dark control from dark tiles, where a shadow cannot.
+          'map-control': `bg-surface floating ${
+            colorScheme === 'dark' ? 'border border-border' : ''
+          }`,
           'marker-shadow': { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)' },
         }),
       ),

@@ -23,7 +23,7 @@ export function FilterTag({
   const { tw } = useTheme();
   return (
     <View
-      style={tw`max-w-full flex-row items-center pl-3.5 rounded-[22px] bg-surface floating`}
+      style={tw`max-w-full flex-row items-center pl-3.5 rounded-[22px] map-control`}
     >
       <Icon name={icon} size={18} color="accent-foreground" />
       <AppText variant="caption" weight="semibold" style={tw`shrink pl-2 py-1`}>

@@ -21,7 +21,7 @@ export function MapButtons({
     state => state.preferences.mapStyle === 'satellite',
   );
   return (
-    <View style={tw`items-center py-0.5 rounded-full bg-surface floating`}>
+    <View style={tw`items-center py-0.5 rounded-full map-control`}>
       <IconButton
         icon={isSatellite ? 'layers' : 'layers-outline'}
         label={isSatellite ? 'Show street view' : 'Show satellite view'}

@@ -9,6 +9,9 @@ import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../styles/useTheme';
 import type { MapCameraControls } from '../hooks/useMapCamera';
 
+/** Below this zoom the status bar lies over the dark sky around the globe. */
+const MAX_SPACE_ZOOM = 2.8;
+
 interface MapCanvasProps extends Pick<
   MapViewProps,
   'onLoad' | 'onLoadError' | 'onMoveEnd' | 'onMoveStart'
@@ -28,14 +31,17 @@ export function MapCanvas({
   const bottomInset = useBottomInset();
   const mapStyle = useAppSelector(state => state.preferences.mapStyle);
   const [initialCamera] = useState(camera.getCamera);
+  const isOverSpace = useAppSelector(
+    state => (state.preferences.camera?.zoom ?? 0) < MAX_SPACE_ZOOM,
+  );
 
   if (!map.isConfigured) {
     return (
-      <View style={tw`absolute inset-0`}>
+      <View style={tw`absolute inset-0 bg-surface`}>
         <EmptyState
           icon="map-outline"
           title="The map isn't available"
-          description="This version of the app can't draw it. You can still browse the newest spots and post your own."
+          description="This version of the app can't draw it. You can still browse and post spots."
         />
       </View>
     );
@@ -44,7 +50,9 @@ export function MapCanvas({
   return (
     <>
       <FocusedStatusBar
-        isOverDarkContent={mapStyle === 'satellite' || colorScheme === 'dark'}
+        isOverDarkContent={
+          isOverSpace || mapStyle === 'satellite' || colorScheme === 'dark'
+        }
       />
       <map.View
         ref={camera.mapRef}

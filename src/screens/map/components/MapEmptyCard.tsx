@@ -42,7 +42,7 @@ export function MapEmptyCard({
 
   return (
     <View
-      style={tw`max-w-full items-center gap-3 px-6 py-5 rounded-media bg-surface floating`}
+      style={tw`max-w-full items-center gap-3 px-6 py-5 rounded-media map-control`}
     >
       <View
         style={tw`w-11 h-11 items-center justify-center rounded-full bg-accent-surface`}

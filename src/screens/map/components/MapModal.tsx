@@ -51,7 +51,7 @@ export function MapModal({
       return (
         <ConfirmDialog
           title="See where you are"
-          description="Allow Hereabouts to use your location in Settings. It is shared only when you post a spot."
+          description="Allow Hereabouts to use your location in Settings. Others see it only when you post a spot."
           confirmLabel="Open Settings"
           cancelLabel="Not now"
           onConfirm={permissions.openSettings}

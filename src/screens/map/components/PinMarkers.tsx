@@ -23,7 +23,7 @@ export function PinMarkers(props: PinMarkersProps): ReactElement[] {
     }
   }, []);
 
-  // A fixed order spares the native map from removing and adding views that only changed places.
+  // A stable order keeps React from moving marker views, which the native map would recreate.
   const sortedClusters = [...props.clusters].sort(([a], [b]) => b.lat - a.lat);
 
   return sortedClusters.map(cluster => {

@@ -70,7 +70,11 @@ export function SpotGridSheet({
         }
       />
       {openSpotId && (
-        <SpotSheet spotId={openSpotId} onClosed={() => setOpenSpotId(null)} />
+        <SpotSheet
+          spotId={openSpotId}
+          closeParent={afterClose => sheetRef.current?.close(afterClose)}
+          onClosed={() => setOpenSpotId(null)}
+        />
       )}
     </Sheet>
   );

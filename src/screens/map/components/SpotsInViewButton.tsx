@@ -11,7 +11,7 @@ import type { MapPins } from '../hooks/useMapPins';
 
 const THUMBNAIL_COUNT = 3;
 const PILL_CLASSES =
-  'self-center max-w-full min-h-12 flex-row items-center gap-2.5 rounded-full bg-surface floating';
+  'self-center max-w-full min-h-12 flex-row items-center gap-2.5 rounded-full map-control';
 
 interface SpotsInViewButtonProps {
   pins: MapPins;

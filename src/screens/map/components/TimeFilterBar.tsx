@@ -27,7 +27,7 @@ export function TimeFilterBar({
     <View
       role="radiogroup"
       aria-label="Time range"
-      style={tw`rounded-full bg-surface floating`}
+      style={tw`rounded-full map-control`}
     >
       {/* The chips overflow only at large text sizes. */}
       <ScrollView

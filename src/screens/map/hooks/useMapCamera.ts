@@ -10,7 +10,7 @@ import type { Coordinate, MapCamera } from '../../../utils/geo';
 const FLIGHT_DURATION_MS = 700;
 const STREET_ZOOM = 15.5;
 const ZOOM_OUT_STEP = 3;
-/** The shares of the window that the floating controls and the pins' own size leave free. */
+/** The fractions of the window that the floating controls and the pins' own size leave free. */
 const FREE_WIDTH_RATIO = 0.6;
 const FREE_HEIGHT_RATIO = 0.4;
 

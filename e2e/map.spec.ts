@@ -1,0 +1,178 @@
+import type { Page } from '@playwright/test';
+import {
+  backdateSpot,
+  createMember,
+  expect,
+  LINCOLN_PARK,
+  queryDatabase,
+  test,
+} from './support';
+import type { Phone } from './support/phone';
+
+const CITY_CAMERA = { center: LINCOLN_PARK, zoom: 13.5 };
+const EMPTY_MESSAGE = 'No spots here in this time range.';
+
+const getPins = (page: Page) => page.getByTestId(/^pin-(photo|video)$/);
+const getChip = (page: Page, name: string) => page.getByRole('radio', { name });
+const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+async function pickRange(phone: Phone, fromDay: string, toDay: string) {
+  await getChip(phone.page, 'Custom').click();
+  await phone.pickDate(fromDay);
+  await phone.page.getByRole('tab', { name: /^To,/ }).click();
+  await phone.pickDate(toDay);
+}
+
+async function applyDay(phone: Phone, day: string) {
+  await pickRange(phone, day, day);
+  await getButton(phone.page, 'Apply').click();
+  await expect(phone.page.getByText('Choose dates')).toBeHidden();
+}
+
+async function postSpotsAt(timestamps: string[]) {
+  const ana = await createMember('trail_ana');
+  for (const [index, timestamp] of timestamps.entries()) {
+    const spot = await ana.postSpot({ lat: 41.91 + index * 0.005 });
+    await queryDatabase('UPDATE spots SET created_at = $1 WHERE id = $2', [
+      timestamp,
+      spot.id,
+    ]);
+  }
+  return ana;
+}
+
+test('acceptance check 5: Today shows one pin and Week shows two', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  await backdateSpot((await ana.postSpot({ lat: 41.91 })).id, { days: 3 });
+  await ana.postSpot({ lat: 41.922 });
+  await phone.launch({ member: ana });
+  await phone.moveMap(CITY_CAMERA);
+
+  await getChip(page, 'Today').click();
+  await expect(getButton(page, '1 spot here')).toBeVisible();
+  await expect(getPins(page)).toHaveCount(1);
+
+  await getChip(page, 'Week').click();
+  await expect(getPins(page)).toHaveCount(2);
+});
+
+test('acceptance check 6: a from-date after the to-date blocks Apply and shows an error', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({ member: await createMember('trail_ana') });
+
+  await pickRange(phone, '2025-03-09', '2025-03-02');
+
+  await expect(
+    page.getByText('The start date must be on or before the end date.'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Apply')).toBeDisabled();
+});
+
+test('acceptance check 7: the satellite view survives a restart', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({ member: await createMember('trail_ana') });
+  await getButton(page, 'Show satellite view').click();
+  await expect(getButton(page, 'Show street view')).toBeVisible();
+
+  await phone.restart();
+
+  await expect
+    .poll(() => phone.getMapState())
+    .toMatchObject({ styleName: 'satellite' });
+});
+
+test('spots on both sides of 180° show in one view', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  await ana.postSpot({ lat: -16.8, lng: 179.99 });
+  await ana.postSpot({ lat: -16.8, lng: -179.99 });
+  await phone.launch({ member: ana });
+
+  const response = page.waitForResponse(/bbox=17[67]/);
+  await phone.moveMap({ center: { lat: -16.8, lng: 179.5 }, zoom: 5.8 });
+
+  expect((await (await response).json()).items).toHaveLength(2);
+  await expect(getPins(page)).toHaveCount(2);
+  await expect(getPins(page).first()).toBeInViewport();
+  await expect(getPins(page).last()).toBeInViewport();
+});
+
+test('a tap lists all 20 spots at one coordinate', async ({ page, phone }) => {
+  const ana = await createMember('trail_ana');
+  await Promise.all(Array.from({ length: 20 }, () => ana.postSpot()));
+  await phone.launch({ member: ana });
+
+  await getButton(page, '20 spots').click();
+
+  await expect(page.getByTestId('spot-grid').getByRole('button')).toHaveCount(
+    20,
+  );
+});
+
+test('the last pins stay on the map after a restart in airplane mode', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  const spot = await ana.postSpot();
+  await phone.launch({ member: ana });
+  await phone.moveMap(CITY_CAMERA);
+  await page.waitForFunction(
+    spotId => JSON.stringify(localStorage).includes(spotId),
+    spot.id,
+  );
+
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(getPins(page)).toHaveCount(1);
+});
+
+test.describe('in Fiji', () => {
+  test.use({ timezoneId: 'Pacific/Fiji' });
+
+  test('a spot at 2026-03-07T12:30Z matches 8 March only', async ({
+    page,
+    phone,
+  }) => {
+    await phone.launch({ member: await postSpotsAt(['2026-03-07T12:30Z']) });
+    await phone.moveMap(CITY_CAMERA);
+
+    await applyDay(phone, '2026-03-07');
+    await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
+
+    await applyDay(phone, '2026-03-08');
+    await expect(getPins(page)).toHaveCount(1);
+  });
+});
+
+test.describe('in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('8 March 2026 covers its 23 hours', async ({ page, phone }) => {
+    const ana = await postSpotsAt([
+      '2026-03-08T04:59:59Z',
+      '2026-03-08T05:00:00Z',
+      '2026-03-09T03:59:59Z',
+      '2026-03-09T04:00:00Z',
+    ]);
+    await phone.launch({ member: ana });
+    await phone.moveMap(CITY_CAMERA);
+    await expect(getPins(page)).toHaveCount(4);
+
+    await applyDay(phone, '2026-03-08');
+
+    await expect(getButton(page, '2 spots here')).toBeVisible();
+  });
+});

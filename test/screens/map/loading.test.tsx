@@ -1,0 +1,195 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NETWORK_FAILURE } from '../../fakes/server';
+import { OTHER_USER_ID } from '../../support/builders';
+import {
+  advanceTime,
+  buildPin,
+  buildPinReply,
+  createMapDevice,
+  panMap,
+  pressButton,
+  pressChip,
+  queryPins,
+  renderMap,
+} from '../../support/map';
+
+jest.useFakeTimers();
+
+const EMPTY_MESSAGE = 'No spots here in this time range.';
+const ONE_PIN = buildPinReply([buildPin()]);
+const neverReply = () => new Promise(() => {});
+
+async function restartApp(device, options = {}) {
+  await advanceTime(2000);
+  screen.unmount();
+  return renderMap(NETWORK_FAILURE, { device, ...options });
+}
+
+test('the request carries the cover and the box', async () => {
+  const { server } = await renderMap();
+
+  const [{ params }] = server.getRequests('GET /spots');
+
+  expect(params.geohashes.split(',')).toContain('dp3wmu');
+  expect(params.bbox.split(',').map(Number)).toEqual(
+    [-87.65, 41.9, -87.63, 41.94].map(degrees => expect.closeTo(degrees)),
+  );
+});
+
+test('pins reload 400 ms after the gesture ends', async () => {
+  const { server } = await renderMap();
+
+  panMap(0.001);
+  await advanceTime(399);
+  expect(server.getRequests('GET /spots')).toHaveLength(1);
+
+  await advanceTime(1);
+  expect(server.getRequests('GET /spots')).toHaveLength(2);
+});
+
+test('a new gesture within 400 ms postpones the reload', async () => {
+  const { server } = await renderMap();
+  panMap(0.001);
+  await advanceTime(300);
+
+  fireEvent(screen.getByTestId('map'), 'moveStart');
+  await advanceTime(2000);
+
+  expect(server.getRequests('GET /spots')).toHaveLength(1);
+});
+
+test('a newer viewport cancels the pending request', async () => {
+  const { server } = await renderMap(neverReply);
+
+  panMap(0.001);
+  await advanceTime(400);
+
+  const requests = server.getRequests('GET /spots');
+  expect(requests.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+});
+
+test('the pins stay while the next viewport loads', async () => {
+  const { server } = await renderMap(ONE_PIN);
+  server.routes['GET /spots'] = neverReply;
+
+  panMap(0.001);
+  await advanceTime(1000);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test("another user's new spot appears within 30 s", async () => {
+  const { server } = await renderMap();
+  server.routes['GET /spots'] = ONE_PIN;
+
+  await advanceTime(29_000);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test('the map does not refresh behind another tab, and refreshes on return', async () => {
+  const { server } = await renderMap();
+  fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
+  await advanceTime(60_000);
+  expect(server.getRequests('GET /spots')).toHaveLength(1);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  await advanceTime(10);
+
+  expect(server.getRequests('GET /spots')).toHaveLength(2);
+});
+
+test('a capped response asks the user to zoom in', async () => {
+  await renderMap(buildPinReply([buildPin()], true));
+
+  expect(screen.getByText('Zoom in to see more.')).toBeVisible();
+});
+
+test('an empty filtered view offers all time', async () => {
+  await renderMap();
+  pressChip('Today');
+  await advanceTime(500);
+  expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
+
+  pressButton('Show all time');
+
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('a failed request is not shown as an empty view, and Retry loads the pins', async () => {
+  const { server } = await renderMap(NETWORK_FAILURE);
+  await advanceTime(500);
+  expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+  server.routes['GET /spots'] = ONE_PIN;
+
+  pressButton('Retry');
+  await advanceTime(10);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test('offline, the filter applies to the last pins', async () => {
+  const oldPin = buildPin(1, { createdAt: '2020-01-01T00:00:00Z' });
+  const { device, server } = await renderMap(
+    buildPinReply([buildPin(), oldPin]),
+  );
+  server.routes['GET /spots'] = NETWORK_FAILURE;
+  act(() => device.network.setOnline(false));
+
+  pressChip('Week');
+  await advanceTime(10);
+
+  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(queryPins()).toHaveLength(1);
+});
+
+test('the last pins survive a restart', async () => {
+  const { device } = await renderMap(ONE_PIN);
+
+  await restartApp(device);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test("the last pins are not shown to the phone's next user", async () => {
+  const { device } = await renderMap(ONE_PIN);
+
+  await restartApp(device, {
+    session: { token: 'other-token', userId: OTHER_USER_ID },
+  });
+
+  expect(queryPins()).toHaveLength(0);
+});
+
+test('the end of the session erases the stored pins and camera', async () => {
+  const { device, server } = await renderMap(ONE_PIN);
+  await advanceTime(2000);
+  const readStorage = () => [...device.storage.items.values()].join();
+  expect(readStorage()).toMatch(/spot-0/);
+
+  server.routes['GET /spots'] = { status: 401, data: { code: 'unauthorized' } };
+  pressChip('Week');
+  await advanceTime(10);
+  await advanceTime(2000);
+
+  expect(readStorage()).not.toMatch(/spot-0|41\.92/);
+});
+
+test('a tile failure keeps the pins and offers Retry', async () => {
+  await renderMap(ONE_PIN);
+
+  fireEvent(screen.getByTestId('map'), 'loadError');
+
+  expect(screen.getByText("Map didn't load")).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(queryPins()).toHaveLength(1);
+});
+
+test('without an access token the spots can still be listed', async () => {
+  const device = createMapDevice({ isConfigured: false });
+
+  await renderMap(ONE_PIN, { device });
+
+  expect(screen.getByText("The map isn't available")).toBeVisible();
+  expect(screen.getByRole('button', { name: '1 spot here' })).toBeVisible();
+});
