@@ -51,6 +51,12 @@ export function installNetworkConditions(): void {
       this.addEventListener('close', subscribeToSettings(closeIfDisconnected));
       closeIfDisconnected();
     }
+
+    override send(data: Parameters<WebSocket['send']>[0]): void {
+      if (!isDisconnected()) {
+        super.send(data);
+      }
+    }
   };
 }
 

@@ -4,7 +4,7 @@ import { useOwnUser } from '../../../api/me';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { useNotificationPermission } from '../../../notifications/useNotificationPermission';
+import { usePermission } from '../../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { answerPermissionOffer } from '../../../store/pushSetup';
 import { useTheme } from '../../../styles/useTheme';
@@ -13,7 +13,7 @@ import { useTheme } from '../../../styles/useTheme';
 export function PermissionOffer(): ReactElement | null {
   const { tw } = useTheme();
   const dispatch = useAppDispatch();
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = usePermission('notifications');
   const isNotifyEnabled = useOwnUser().data?.notifyEnabled;
   const isAnswered = useAppSelector(
     state => state.pushSetup.isPermissionOfferAnswered,
