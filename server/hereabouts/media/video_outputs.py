@@ -33,7 +33,7 @@ MP4_OPTIONS = {
 ENCODER_OPTIONS = {
     "vcodec": "libx264",
     "preset": "veryfast",
-    "crf": 23,
+    "video_bitrate": "2M",
     "maxrate": "2M",
     "bufsize": "2M",
     "pix_fmt": "yuv420p",
@@ -77,7 +77,7 @@ def build_poster_output(source: VideoFile, path: Path) -> OutputStream:
     # A separate input stops decoding after one frame while another output reads the whole file.
     frames = open_input(source.path, threads=1)[str(stream.index)]
     poster = scale_to_sdr(frames, stream, fit_thumbnail_size(stream.display_size))
-    return poster.output(str(path), vframes=1, pix_fmt="rgb24", vsync="vfr")
+    return poster.output(str(path), vframes=1, pix_fmt="rgb24", fps_mode="vfr")
 
 
 def build_remux_output(source: VideoFile, path: Path) -> OutputStream:

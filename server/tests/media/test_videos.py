@@ -206,7 +206,7 @@ def test_120_fps_becomes_30_fps(convert_video):
 
 @pytest.mark.parametrize("codec_options", ["", HEVC])
 def test_variable_frame_rate_keeps_its_duration(convert_video, codec_options):
-    drop_frames = r"-vf select=lt(n\,20)+not(mod(n+1\,6)) -vsync vfr"
+    drop_frames = r"-vf select=lt(n\,20)+not(mod(n+1\,6)) -fps_mode vfr"
 
     video = convert_video(generate_video(f"{drop_frames} {codec_options}", duration_sec=2))
 
