@@ -27,6 +27,8 @@ BLUEPRINT_MODULES = [
     "hereabouts.notifications.routes",
     "hereabouts.reactions.routes",
     "hereabouts.comments.routes",
+    "hereabouts.moderation.routes",
+    "hereabouts.account_data.routes",
     "hereabouts.web.routes",
 ]
 
@@ -36,12 +38,15 @@ TASK_MODULES = [
     "hereabouts.media.tasks",
     "hereabouts.spots.tasks",
     "hereabouts.notifications.tasks",
+    "hereabouts.moderation.tasks",
+    "hereabouts.account_data.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
     "core.republish_overdue_jobs": timedelta(seconds=15),
     "auth.delete_expired_credentials": timedelta(minutes=10),
     "media.remove_expired_media": timedelta(minutes=10),
+    "account_data.delete_expired_exports": timedelta(minutes=10),
 }
 
 

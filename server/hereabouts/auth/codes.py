@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 from enum import StrEnum
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from hereabouts.auth.models import EmailCode
@@ -80,6 +80,16 @@ def redeem_code(email: str, code: str, purpose: CodePurpose) -> None:
         raise ApiError(422, "code_incorrect", "code does not match the latest code sent to email")
 
     db.session.delete(stored_code)
+
+
+def discard_code(email: str) -> None:
+    """Skip a locked code, because its holder may be waiting for the caller's account lock."""
+    unlocked_code = (
+        select(EmailCode.email_hash)
+        .filter_by(email_hash=compute_keyed_hash("email", email))
+        .with_for_update(skip_locked=True)
+    )
+    db.session.execute(delete(EmailCode).where(EmailCode.email_hash.in_(unlocked_code)))
 
 
 def delete_expired_codes() -> None:

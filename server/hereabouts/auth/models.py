@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -14,6 +15,38 @@ class Account(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
+    is_deleted: Mapped[bool] = mapped_column(server_default="false")
+    """True from the deletion request until the deletion job removes the row."""
+    created_at: Mapped[datetime]
+
+
+class SocialProvider(StrEnum):
+    APPLE = auto()
+    GOOGLE = auto()
+
+
+class SocialIdentity(Base):
+    __tablename__ = "social_identities"
+
+    provider: Mapped[SocialProvider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey("accounts.id", ondelete="CASCADE"), index=True
+    )
+    encrypted_refresh_token: Mapped[str | None]
+    """Apple's token, kept only so that the account's deletion can revoke it."""
+
+
+class Suspension(Base):
+    """Refuses sign-in. After the account's deletion, `email_hash` still refuses its address."""
+
+    __tablename__ = "suspensions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    account_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("accounts.id", ondelete="SET NULL"), unique=True
+    )
+    email_hash: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]
 
 

@@ -2,7 +2,13 @@ from flask import Blueprint, request
 
 from hereabouts.auth import codes, service
 from hereabouts.auth.guard import get_viewer
-from hereabouts.auth.schemas import CodeRequest, CodeVerificationRequest, SignInSchema
+from hereabouts.auth.schemas import (
+    CodeRequest,
+    CodeVerificationRequest,
+    SignInSchema,
+    SocialSignInRequest,
+)
+from hereabouts.auth.social.service import sign_in_with_provider
 from hereabouts.core.api import NO_CONTENT, Access, NoContent, api_endpoint
 
 blueprint = Blueprint("auth", __name__)
@@ -21,6 +27,13 @@ def send_sign_in_code(json: CodeRequest) -> NoContent:
 def verify_sign_in_code(json: CodeVerificationRequest) -> SignInSchema:
     """Exchange an e-mailed code for a token."""
     return service.sign_in_with_code(json.email, json.code)
+
+
+@blueprint.post("/auth/social")
+@api_endpoint({200: SignInSchema}, access=Access.PUBLIC)
+def verify_social_credential(json: SocialSignInRequest) -> SignInSchema:
+    """Exchange a Google or Apple ID token for a token."""
+    return sign_in_with_provider(json)
 
 
 @blueprint.delete("/auth/session")

@@ -2,7 +2,8 @@ from typing import Annotated, Any
 
 from pydantic import BeforeValidator, EmailStr, StringConstraints
 
-from hereabouts.core.schemas import Schema
+from hereabouts.auth.models import SocialProvider
+from hereabouts.core.schemas import NonEmptyToken, Schema
 from hereabouts.users.schemas import OwnUserSchema
 
 
@@ -26,6 +27,15 @@ class CodeRequest(Schema):
 
 class CodeVerificationRequest(CodeRequest):
     code: Code
+
+
+class SocialSignInRequest(Schema):
+    """Apple needs `authorizationCode`, and `nonce`, whose SHA-256 digest is the token's claim."""
+
+    provider: SocialProvider
+    id_token: NonEmptyToken
+    nonce: NonEmptyToken | None = None
+    authorization_code: NonEmptyToken | None = None
 
 
 class SignInSchema(Schema):

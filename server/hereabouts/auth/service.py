@@ -2,12 +2,14 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
+from hereabouts.auth.accounts import find_suspension, lock_active_account
 from hereabouts.auth.codes import CodePurpose, redeem_code
 from hereabouts.auth.models import Account, SignIn
 from hereabouts.auth.schemas import SignInSchema
 from hereabouts.auth.sign_ins import issue_token, revoke_sign_ins
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import db
+from hereabouts.core.errors import ApiError
 from hereabouts.users.models import User
 from hereabouts.users.schemas import OwnUserSchema
 
@@ -22,6 +24,9 @@ def get_or_create_account_id(email: str) -> UUID:
 
 
 def start_sign_in(account_id: UUID) -> SignInSchema:
+    """Raise 403 if the account or its address is suspended."""
+    if find_suspension(lock_active_account(account_id)) is not None:
+        raise ApiError(403, "account_suspended", "the account is suspended")
     user = db.session.get(User, account_id)
     return SignInSchema(
         token=issue_token(account_id),

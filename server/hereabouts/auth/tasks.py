@@ -2,6 +2,7 @@ from celery import shared_task
 
 from hereabouts.auth import codes, sign_ins
 from hereabouts.auth.models import SignIn
+from hereabouts.auth.social import refresh_tokens
 from hereabouts.core.context import get_current_time
 
 
@@ -14,3 +15,8 @@ def disconnect_sockets(*socket_ids: str) -> None:
 def delete_expired_credentials() -> None:
     codes.delete_expired_codes()
     sign_ins.revoke_sign_ins(SignIn.expires_at <= get_current_time())
+
+
+@shared_task(name="auth.revoke_refresh_token")
+def revoke_refresh_token(encrypted_token: str) -> None:
+    refresh_tokens.revoke_refresh_token(encrypted_token)

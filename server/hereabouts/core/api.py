@@ -76,6 +76,21 @@ def reject_malformed_json() -> None:
         raise ApiError(422, "invalid_request", message, fields={"body": "json_invalid"})
 
 
+def pass_delete_body(view: Callable[..., object]) -> Callable[..., object]:
+    """Validate the `json` parameter of a DELETE, which spectree describes but does not read."""
+
+    @wraps(view)
+    def call_view(**parameters: object) -> object:
+        if request.method == "DELETE":
+            try:
+                parameters["json"] = view.__annotations__["json"].model_validate(request.json)
+            except ValidationError as error:
+                raise convert_validation_error(error) from None
+        return view(**parameters)
+
+    return call_view
+
+
 api_description = SpecTree(
     "flask",
     title="Hereabouts API",
@@ -103,12 +118,12 @@ def api_endpoint(
     schemas = dict.fromkeys(ERROR_STATUSES, ErrorSchema) | dict(responses)
 
     def decorate_view(view: Callable[..., object]) -> RouteCallable:
+        has_json_body = "json" in view.__annotations__
         validated_view = api_description.validate(
             resp=Response(**{f"HTTP_{status}": schemas[status] for status in sorted(schemas)}),
             security=None if access is Access.PUBLIC else {"token": []},
             operation_id=view.__name__,
-        )(view)
-        has_json_body = "json" in view.__annotations__
+        )(pass_delete_body(view) if has_json_body else view)
 
         @wraps(validated_view)
         def call_view(**path_parameters: object) -> object:

@@ -16,7 +16,17 @@ class SocialClaims:
 
 
 class SocialTokenVerifier(Protocol):
-    def verify(self, id_token: str, nonce: str | None) -> SocialClaims: ...
+    def verify_token(self, id_token: str, nonce: str | None) -> SocialClaims:
+        """Raise an `ApiError`: 422 if the token is invalid, 503 if the provider is unreachable."""
+
+
+class AppleTokenClient(Protocol):
+    """Both methods raise `ApiError` like `SocialTokenVerifier`."""
+
+    def exchange_code(self, authorization_code: str, subject: str) -> str:
+        """Return the refresh token of `subject`."""
+
+    def revoke_token(self, refresh_token: str) -> None: ...
 
 
 def read_system_clock() -> datetime:
@@ -28,4 +38,6 @@ class Integrations:
     media_storage: MediaStorage
     push_gateway: PushGateway
     social_verifiers: Mapping[str, SocialTokenVerifier] = field(default_factory=dict)
+    """The verifier of each configured provider, by its name in `POST /auth/social`."""
+    apple_token_client: AppleTokenClient | None = None
     clock: Callable[[], datetime] = read_system_clock

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, UniqueConstraint, select
+from sqlalchemy import ColumnElement, ForeignKey, Index, SQLColumnExpression, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hereabouts.core.database import Base
@@ -14,15 +14,74 @@ class SubjectType(StrEnum):
     USER = auto()
 
 
+class ReasonCode(StrEnum):
+    HOME_LOCATION = auto()
+    HARASSMENT = auto()
+    HATE = auto()
+    SEXUAL_CONTENT = auto()
+    VIOLENCE = auto()
+    SELF_HARM = auto()
+    CHILD_SAFETY = auto()
+    IMPERSONATION = auto()
+    SPAM = auto()
+    OTHER = auto()
+
+
+class ReportOutcome(StrEnum):
+    PENDING = auto()
+    CONTENT_REMOVED = auto()
+    USER_SUSPENDED = auto()
+    NO_VIOLATION = auto()
+
+
+class ActionType(StrEnum):
+    RESOLVE_REPORT = auto()
+    REMOVE_SPOT = auto()
+    REMOVE_COMMENT = auto()
+    SUSPEND_USER = auto()
+    RESTORE_USER = auto()
+
+
 class Report(Base):
+    """Deleting either user's account clears that user's ids and the note."""
+
     __tablename__ = "reports"
-    __table_args__ = (UniqueConstraint("reporter_id", "subject_type", "subject_id"),)
+    __table_args__ = (
+        Index(None, "reporter_id", "subject_type", "subject_id"),
+        Index(None, "reporter_id", "created_at", "id"),
+        Index(None, "outcome", "created_at"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     subject_type: Mapped[SubjectType]
     subject_id: Mapped[UUID | None]
+    subject_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    """The reported user, or the author of the reported spot or comment."""
+    reason_code: Mapped[ReasonCode]
+    note: Mapped[str] = mapped_column(default="")
+    outcome: Mapped[ReportOutcome] = mapped_column(default=ReportOutcome.PENDING)
     created_at: Mapped[datetime]
+    resolved_at: Mapped[datetime | None]
+
+
+class ModerationAction(Base):
+    """The audit log. Deleting the affected user's account clears the ids and the note."""
+
+    __tablename__ = "moderation_actions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    action_type: Mapped[ActionType]
+    target_id: Mapped[UUID | None]
+    """The report, spot, comment or user that `action_type` names."""
+    subject_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    moderator: Mapped[str]
+    note: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(index=True)
 
 
 def exclude_reported_subjects(

@@ -6,8 +6,27 @@ from alembic import op
 revision = "44ccb9dcb1fc"
 down_revision = "21fb16d5e233"
 
+REASON_CODE = sa.Enum(
+    "home_location",
+    "harassment",
+    "hate",
+    "sexual_content",
+    "violence",
+    "self_harm",
+    "child_safety",
+    "impersonation",
+    "spam",
+    "other",
+    name="reasoncode",
+)
+REPORT_OUTCOME = sa.Enum(
+    "pending", "content_removed", "user_suspended", "no_violation", name="reportoutcome"
+)
+
 
 def upgrade() -> None:
+    REASON_CODE.create(op.get_bind())
+    REPORT_OUTCOME.create(op.get_bind())
     op.create_table(
         "social_identities",
         sa.Column("provider", sa.Enum("apple", "google", name="socialprovider"), nullable=False),
@@ -98,19 +117,7 @@ def upgrade() -> None:
         "reports",
         sa.Column(
             "reason_code",
-            sa.Enum(
-                "home_location",
-                "harassment",
-                "hate",
-                "sexual_content",
-                "violence",
-                "self_harm",
-                "child_safety",
-                "impersonation",
-                "spam",
-                "other",
-                name="reasoncode",
-            ),
+            REASON_CODE,
             nullable=False,
         ),
     )
@@ -119,9 +126,7 @@ def upgrade() -> None:
         "reports",
         sa.Column(
             "outcome",
-            sa.Enum(
-                "pending", "content_removed", "user_suspended", "no_violation", name="reportoutcome"
-            ),
+            REPORT_OUTCOME,
             nullable=False,
         ),
     )
