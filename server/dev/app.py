@@ -10,7 +10,7 @@ import hereabouts.app
 from dev.settings import STATE_DIRECTORY, DevelopmentSettings
 from dev.stand_ins import RecordingPushGateway
 from hereabouts.core.integrations import Integrations, read_system_clock
-from hereabouts.core.storage import DirectoryStorage
+from hereabouts.core.storage_factory import build_media_storage
 from hereabouts.settings import Settings
 
 
@@ -19,7 +19,7 @@ def create_app(
 ) -> Flask:
     settings = settings or DevelopmentSettings()
     integrations = Integrations(
-        media_storage=DirectoryStorage(settings.media_directory),
+        media_storage=build_media_storage(settings),
         push_gateway=RecordingPushGateway(STATE_DIRECTORY / "pushes.jsonl"),
         clock=clock,
     )

@@ -1,6 +1,6 @@
 from dev.app import create_app
 from dev.settings import STATE_DIRECTORY
-from hereabouts.core.jobs import get_celery_app
+from hereabouts.core.queues import get_celery_app
 
 STATE_DIRECTORY.mkdir(parents=True, exist_ok=True)
 

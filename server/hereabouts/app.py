@@ -9,9 +9,12 @@ from hereabouts.core.api import JSON_BODY_MAX_BYTES
 from hereabouts.core.database import configure_database
 from hereabouts.core.errors import configure_error_handling
 from hereabouts.core.integrations import Integrations
-from hereabouts.core.jobs import configure_jobs
+from hereabouts.core.mail import configure_mail
+from hereabouts.core.queues import configure_queues
 from hereabouts.core.rate_limits import configure_rate_limits
 from hereabouts.core.realtime import configure_realtime
+from hereabouts.core.redis_client import configure_redis
+from hereabouts.core.request_tracking import configure_request_tracking
 from hereabouts.settings import Settings
 
 BLUEPRINT_MODULES = [
@@ -42,6 +45,13 @@ TASK_MODULES = [
     "hereabouts.account_data.tasks",
 ]
 
+SLOW_TASK_NAMES = {
+    "media.transcode_video",
+    "account_data.build_export",
+    "account_data.purge_account",
+    "auth.revoke_refresh_token",
+}
+
 PERIODIC_TASK_INTERVALS = {
     "core.republish_overdue_jobs": timedelta(seconds=15),
     "auth.delete_expired_credentials": timedelta(minutes=10),
@@ -56,11 +66,14 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app.extensions["settings"] = settings
     app.extensions["integrations"] = integrations
 
+    configure_request_tracking(app)
     configure_error_handling(app)
     configure_database(app, settings)
+    configure_redis(app, settings)
+    configure_mail(app)
     configure_rate_limits(app, settings)
     register_socket_handlers(configure_realtime(app, settings))
-    configure_jobs(app, settings, TASK_MODULES, PERIODIC_TASK_INTERVALS)
+    configure_queues(app, settings, TASK_MODULES, SLOW_TASK_NAMES, PERIODIC_TASK_INTERVALS)
 
     app.before_request(authenticate_request)
     for module_name in BLUEPRINT_MODULES:

@@ -11,11 +11,14 @@ from pydantic import (
     EmailStr,
     Field,
     HttpUrl,
+    IPvAnyNetwork,
     RedisDsn,
     SecretStr,
     UrlConstraints,
+    ValidationInfo,
+    field_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
 FINGERPRINT_LIST_PATTERN = r"^(\s*([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}\s*(,|$))+$"
@@ -46,6 +49,16 @@ class RateLimits(BaseModel):
     exports: RateLimitNotation = "1/day"
 
 
+class ObjectStoreSettings(BaseModel):
+    """Each field is set by a variable such as `OBJECT_STORE__BUCKET`."""
+
+    endpoint_url: HttpUrl
+    bucket: str
+    access_key_id: str
+    secret_access_key: SecretStr
+    region: str = "us-east-1"
+
+
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
         env_nested_delimiter="__", env_ignore_empty=True, hide_input_in_errors=True
@@ -55,15 +68,30 @@ class Settings(BaseSettings):
     redis_url: RedisDsn
     secret_key: SecretStr = Field(min_length=32)
     public_base_url: HttpUrl
-    media_directory: Path
+    object_store: ObjectStoreSettings | None = None
+    media_directory: Path | None = None
     smtp_url: SmtpUrl
     contact_email: EmailStr
 
     redis_key_prefix: str = "hereabouts"
     rate_limit: RateLimits = RateLimits()
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
     # They publish the association files, with which share links open the installed app.
     apple_team_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")
     android_certificate_fingerprints: str | None = Field(None, pattern=FINGERPRINT_LIST_PATTERN)
+
+    @field_validator("media_directory")
+    @classmethod
+    def require_media_storage(cls, directory: Path | None, info: ValidationInfo) -> Path | None:
+        # An invalid `object_store` is absent from `info.data` and has its own error.
+        if directory is None and info.data.get("object_store", "invalid") is None:
+            raise ValueError("required unless the OBJECT_STORE__ variables are set")
+        return directory
+
+    @field_validator("trusted_proxies", mode="before")
+    @classmethod
+    def split_networks(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @property
     def public_origin(self) -> str:

@@ -6,7 +6,8 @@ from pydantic import ValidationError
 
 from hereabouts.app import create_app
 from hereabouts.core.integrations import Integrations
-from hereabouts.core.storage import DirectoryStorage
+from hereabouts.core.logs import configure_logging
+from hereabouts.core.storage_factory import build_media_storage
 from hereabouts.notifications.push_gateway import SocketPushGateway
 from hereabouts.settings import LOOPBACK_HOSTS, Settings
 
@@ -29,10 +30,11 @@ def load_settings() -> Settings:
 
 def build_integrations(settings: Settings) -> Integrations:
     return Integrations(
-        media_storage=DirectoryStorage(settings.media_directory),
+        media_storage=build_media_storage(settings),
         push_gateway=SocketPushGateway(),
     )
 
 
+configure_logging()
 production_settings = load_settings()
 app = create_app(production_settings, build_integrations(production_settings))

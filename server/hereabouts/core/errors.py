@@ -3,17 +3,18 @@
 import logging
 
 from flask import Flask, Response, jsonify
-from limits.errors import StorageError
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, InternalServerError
 
+from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.schemas import ErrorSchema
 
 logger = logging.getLogger(__name__)
 
-DEPENDENCY_ERRORS = (OperationalError, PoolTimeoutError, StorageError)
+# `OSError` is a full or missing disk.
+DEPENDENCY_ERRORS = (DependencyError, OperationalError, PoolTimeoutError, OSError)
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
 
 
@@ -71,7 +72,7 @@ def convert_exception(error: BaseException) -> ApiError:
         code = HTTP_ERROR_CODES.get(error.code, "bad_request")
         return ApiError(error.code, code, error.description or error.name)
     if isinstance(error, DEPENDENCY_ERRORS):
-        logger.warning("dependency failed with %s", type(error).__name__)
+        logger.warning("a dependency is unavailable", exc_info=error)
         return UnavailableError("a dependency of the server is unavailable")
     logger.error("unhandled exception", exc_info=error)
     return ApiError(500, "internal_error", "the server failed to process the request")

@@ -1,31 +1,41 @@
 """Background jobs that survive the loss of Redis or of a worker.
 
-`enqueue_job` writes a row in the caller's transaction and publishes it to Celery after the
-commit. The row is deleted in the transaction in which the task succeeds. A periodic task publishes
-overdue rows again, so a task can run more than once and must be idempotent.
+`enqueue_job` writes a row in the caller's transaction and publishes the row's id to Celery after
+the commit. The row is deleted in the transaction in which the task succeeds. A periodic task
+publishes overdue rows again, so a task that was interrupted runs again and must be idempotent.
 """
 
 import logging
-from collections.abc import Mapping
+import time
 from datetime import timedelta
-from typing import Any, cast
+from functools import partial
 from uuid import UUID, uuid4
 
-from celery import Celery, Task
-from flask import Flask, current_app
-from kombu.exceptions import OperationalError
-from sqlalchemy import delete, select
+from flask import current_app
+from sqlalchemy import delete, func, select
+from structlog.contextvars import bind_contextvars
 
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import commit_transaction, db, run_after_commit
 from hereabouts.core.models import PendingJob
-from hereabouts.settings import Settings
+from hereabouts.core.queues import (
+    QUEUE_TIMEOUTS_SEC,
+    SLOW_QUEUE,
+    count_queued_messages,
+    get_celery_app,
+    get_queue_name,
+    get_slow_task_names,
+)
+from hereabouts.core.redis_client import guard_redis_call
 
 logger = logging.getLogger(__name__)
 
 REPUBLISH_DELAY = timedelta(seconds=30)
-REPUBLISH_MAX_DELAY = timedelta(hours=1)
-REPUBLISH_BATCH_SIZE = 1000
+REPUBLISH_MAX_DELAY = timedelta(minutes=15)
+# Most overdue jobs of a longer queue are only waiting in it, and copies would add to the backlog.
+REPUBLISH_MAX_QUEUE_LENGTH = 5000
+# A task that ignores the exception raised at its timeout is killed this much later.
+KILL_DELAY_SEC = 10
 
 
 def enqueue_job(task_name: str, *arguments: object) -> None:
@@ -37,64 +47,60 @@ def enqueue_job(task_name: str, *arguments: object) -> None:
         republish_at=get_current_time() + REPUBLISH_DELAY,
     )
     db.session.add(job)
-    run_after_commit(lambda: publish_job(job))
+    run_after_commit(partial(publish_job, job))
 
 
 def publish_job(job: PendingJob) -> None:
-    celery_app = get_celery_app(current_app)
-    try:
-        celery_app.send_task(job.task_name, job.arguments, task_id=str(job.id), retry=False)
-    except OperationalError:
-        logger.warning("job %s stays pending because the broker is unavailable", job.id)
+    queue_name = get_queue_name(job.task_name)
+    timeout_sec = QUEUE_TIMEOUTS_SEC[queue_name]
+    with guard_redis_call():
+        get_celery_app(current_app).send_task(
+            "core.run_job",
+            [str(job.id)],
+            queue=queue_name,
+            soft_time_limit=timeout_sec,
+            time_limit=timeout_sec + KILL_DELAY_SEC,
+            retry=False,
+        )
+
+
+def run_job(job_id: UUID) -> None:
+    """Run the job unless it has succeeded or another worker is running it."""
+    # The lock has its own connection because a task may commit. It ends when the worker dies.
+    with db.engine.begin() as lock_connection:
+        lock_key = func.hashtextextended(f"job:{job_id}", 0)
+        if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            return
+        job = db.session.get(PendingJob, job_id)
+        if job is None:
+            return
+
+        bind_contextvars(task=job.task_name, job_id=str(job_id), attempt=job.attempt_count + 1)
+        start_time = time.perf_counter()
+        get_celery_app(current_app).tasks[job.task_name].run(*job.arguments)
+        db.session.execute(delete(PendingJob).filter_by(id=job_id))
+        commit_transaction()
+    duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
+    logger.info("job succeeded", extra={"fields": {"duration_ms": duration_ms}})
+
+
+def compute_republish_delay(attempt_count: int) -> timedelta:
+    # The exponent is bounded because a job that always fails is never dropped.
+    return min(REPUBLISH_DELAY * (1 << min(attempt_count, 10)), REPUBLISH_MAX_DELAY)
 
 
 def republish_overdue_jobs() -> None:
     now = get_current_time()
-    overdue_jobs = db.session.scalars(
-        select(PendingJob)
-        .where(PendingJob.republish_at <= now)
-        .order_by(PendingJob.republish_at)
-        .limit(REPUBLISH_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    ).all()
-    for job in overdue_jobs:
-        job.attempt_count += 1
-        job.republish_at = now + min(REPUBLISH_DELAY * job.attempt_count, REPUBLISH_MAX_DELAY)
-        publish_job(job)
-
-
-def get_celery_app(app: Flask) -> Celery:
-    return cast(Celery, app.extensions["celery"])
-
-
-def configure_jobs(
-    app: Flask,
-    settings: Settings,
-    task_modules: list[str],
-    periodic_task_intervals: Mapping[str, timedelta],
-) -> None:
-    class TransactionalTask(Task):  # type: ignore[type-arg]
-        def __call__(self, *arguments: Any, **keyword_arguments: Any) -> None:
-            with app.app_context():
-                self.run(*arguments, **keyword_arguments)
-                db.session.execute(delete(PendingJob).filter_by(id=UUID(self.request.id)))
-                commit_transaction()
-
-    celery_app = Celery("hereabouts", task_cls=TransactionalTask, include=task_modules)
-    celery_app.conf.update(
-        broker_url=str(settings.redis_url),
-        broker_transport_options={
-            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
-            "socket_connect_timeout": 1,
-            "max_retries": 0,
-        },
-        broker_connection_max_retries=None,
-        broker_connection_retry_on_startup=True,
-        beat_schedule={
-            task_name: {"task": task_name, "schedule": interval}
-            for task_name, interval in periodic_task_intervals.items()
-        },
-        task_ignore_result=True,
-        worker_prefetch_multiplier=1,
-    )
-    app.extensions["celery"] = celery_app
+    is_slow = PendingJob.task_name.in_(get_slow_task_names())
+    for queue_name in QUEUE_TIMEOUTS_SEC:
+        overdue_jobs = db.session.scalars(
+            select(PendingJob)
+            .where(PendingJob.republish_at <= now, is_slow == (queue_name == SLOW_QUEUE))
+            .order_by(PendingJob.republish_at)
+            .limit(max(0, REPUBLISH_MAX_QUEUE_LENGTH - count_queued_messages(queue_name)))
+            .with_for_update(skip_locked=True)
+        ).all()
+        for job in overdue_jobs:
+            job.attempt_count += 1
+            job.republish_at = now + compute_republish_delay(job.attempt_count)
+            run_after_commit(partial(publish_job, job))

@@ -7,17 +7,16 @@ from typing import Literal, cast
 
 from flask import Flask, current_app
 from limits import RateLimitItem, parse
-from limits.errors import StorageError
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
 
+from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.context import get_settings
 from hereabouts.core.errors import ApiError
+from hereabouts.core.redis_client import get_redis, guard_redis_call
 from hereabouts.settings import Settings
 
 logger = logging.getLogger(__name__)
-
-REDIS_TIMEOUT_SEC = 1
 
 RateLimitName = Literal[
     "codes_per_address",
@@ -34,7 +33,7 @@ RateLimitName = Literal[
 
 
 class RateLimit:
-    """The limit `name` for one `subject`. Each method raises `StorageError` if Redis is down."""
+    """The limit `name` for one `subject`. It raises `DependencyError` if Redis is down."""
 
     def __init__(self, name: RateLimitName, subject: object) -> None:
         self.name = name
@@ -44,13 +43,15 @@ class RateLimit:
 
     def check(self) -> None:
         """Raise 429 if the limit is exhausted, without counting an event."""
-        if not self.limiter.test(self.item, *self.key):
-            raise self.build_error()
+        with guard_redis_call():
+            if not self.limiter.test(self.item, *self.key):
+                raise self.build_error()
 
     def consume(self) -> None:
         """Count one event, or raise 429 if the limit is exhausted."""
-        if not self.limiter.hit(self.item, *self.key):
-            raise self.build_error()
+        with guard_redis_call():
+            if not self.limiter.hit(self.item, *self.key):
+                raise self.build_error()
 
     def build_error(self) -> ApiError:
         reset_time = self.limiter.get_window_stats(self.item, *self.key).reset_time
@@ -67,7 +68,7 @@ def consume_rate_limit(name: RateLimitName, subject: object) -> None:
     """Count one event of a signed-in user. The event is allowed while Redis is down."""
     try:
         RateLimit(name, subject).consume()
-    except StorageError:
+    except DependencyError:
         logger.warning("rate limit %s is not enforced because Redis is unavailable", name)
 
 
@@ -75,8 +76,6 @@ def configure_rate_limits(app: Flask, settings: Settings) -> None:
     storage = RedisStorage(
         str(settings.redis_url),
         key_prefix=f"{settings.redis_key_prefix}:limits",
-        wrap_exceptions=True,
-        socket_timeout=REDIS_TIMEOUT_SEC,
-        socket_connect_timeout=REDIS_TIMEOUT_SEC,
+        connection_pool=get_redis(app).connection_pool,
     )
     app.extensions["rate_limiter"] = MovingWindowRateLimiter(storage)

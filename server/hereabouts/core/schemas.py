@@ -1,6 +1,6 @@
 """The base class and the field types that request and response schemas share."""
 
-from typing import Annotated, Any
+from typing import Annotated, Any, Literal
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -42,3 +42,7 @@ class ErrorSchema(Schema):
     code: str
     message: str
     fields: dict[str, str] | None = None
+
+
+class HealthSchema(Schema):
+    status: Literal["ok"]

@@ -10,6 +10,8 @@ from flask import Response, send_from_directory
 
 
 class MediaStorage(Protocol):
+    """Each method raises `OSError` or `DependencyError` if the storage is unavailable or full."""
+
     def save(self, key: str, source: BinaryIO) -> None:
         """Store `source` under `key`. Readers never see a partial file."""
 

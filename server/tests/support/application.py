@@ -15,8 +15,8 @@ from dev.settings import DevelopmentSettings
 from hereabouts.app import create_app
 from hereabouts.core.database import Base, db
 from hereabouts.core.integrations import Integrations
-from hereabouts.core.jobs import get_celery_app
 from hereabouts.core.models import PendingJob
+from hereabouts.core.queues import get_celery_app
 from hereabouts.core.storage import DirectoryStorage
 from hereabouts.settings import RateLimits
 from tests.support.clock import AdjustableClock
@@ -122,8 +122,8 @@ def push_gateway(app, integrations):
 
 @pytest.fixture
 def run_task(app):
-    def run(task_name, *arguments, task_id=None):
-        get_celery_app(app).tasks[task_name].apply(arguments, task_id=task_id, throw=True)
+    def run(task_name, *arguments):
+        get_celery_app(app).tasks[task_name].apply(arguments, throw=True)
 
     return run
 
@@ -138,6 +138,6 @@ def run_pending_jobs(app, run_task):
 
     def run():
         while job := get_next_job():
-            run_task(job.task_name, *job.arguments, task_id=str(job.id))
+            run_task("core.run_job", str(job.id))
 
     return run
