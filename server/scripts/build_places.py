@@ -24,6 +24,7 @@ INHABITANTS_PER_SQUARE_KM = 7000
 MIN_RADIUS_KM = 0.6
 NEIGHBOURHOOD_RADIUS_RANGE_KM = (0.8, 2.5)
 SECTION_FEATURE_CODE = "PPLX"
+UNKNOWN_REGION_CODE = "00"
 MIN_CITY_POPULATION = 10_000
 MIN_METROPOLIS_POPULATION = 200_000
 CITY_SEARCH_DEGREES = 0.7
@@ -48,9 +49,14 @@ def is_in_same_division(place: SourcePlace, city: SourcePlace) -> bool:
     return all(a == b for a, b in zip(place.admin_codes, city.admin_codes, strict=False))
 
 
+def is_in_same_region(place: SourcePlace, city: SourcePlace) -> bool:
+    region_codes = {*place.admin_codes[:1], *city.admin_codes[:1]} - {UNKNOWN_REGION_CODE}
+    return place.country_code == city.country_code and len(region_codes) <= 1
+
+
 def is_part_of_city(place: SourcePlace, city: SourcePlace) -> bool:
     if (
-        (place.country_code, place.admin_codes[:1]) != (city.country_code, city.admin_codes[:1])
+        not is_in_same_region(place, city)
         or city.population < 2 * place.population
         or place.feature_code == "PPLC"
     ):
@@ -58,9 +64,9 @@ def is_part_of_city(place: SourcePlace, city: SourcePlace) -> bool:
     distance_in_radii = measure_distance_in_radii(place, city)
     if place.feature_code == SECTION_FEATURE_CODE:
         return distance_in_radii <= (3 if is_in_same_division(place, city) else 1.5)
-    # GeoNames lists many boroughs as settlements, and the newer source has no feature codes.
+    # GeoNames lists many boroughs as settlements, and the newer source has no populations.
     return (
-        (city.population >= MIN_METROPOLIS_POPULATION or not place.feature_code)
+        (city.population >= MIN_METROPOLIS_POPULATION or place.population == 0)
         and is_in_same_division(place, city)
         and distance_in_radii <= 1
     )

@@ -38,7 +38,7 @@
   background: var(--danger);
 }
 
-form {
+.document form {
   display: grid;
   gap: 16px;
   margin-block: 24px;
