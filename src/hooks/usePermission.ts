@@ -30,7 +30,10 @@ export function usePermission(name: PermissionName): Permission {
 
   const requestPermission = useCallback(async () => {
     const status = await permissions.request(name).catch(() => 'denied');
-    queryClient.setQueryData(['permissions', name], status);
+    const queryKey = ['permissions', name];
+    // A check that started before the answer would overwrite it.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, status);
   }, [name, permissions, queryClient]);
 
   return {

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../device/system';
+import { cameraSetupSlice } from './cameraSetup';
 import { commentDraftsSlice } from './commentDrafts';
 import { preferencesSlice } from './preferences';
 import { pushSetupSlice } from './pushSetup';
@@ -8,6 +9,7 @@ import { readStoredValue, writeStoredValue } from './storedValue';
 import { uploadQueueSlice } from './uploadQueue';
 
 const rootReducer = combineSlices(
+  cameraSetupSlice,
   uploadQueueSlice,
   commentDraftsSlice,
   pushSetupSlice,

@@ -73,16 +73,21 @@ export class UploadQueue {
     this.requestPass();
   }
 
-  /** Rejects, and keeps the capture, if its spot is being transcoded and cannot be deleted. */
-  async discardUpload(key: string): Promise<void> {
+  /**
+   * Resolves to false if the capture has already been posted. Rejects, and keeps
+   * the capture, if its spot is being transcoded and cannot be deleted.
+   */
+  async discardUpload(key: string): Promise<boolean> {
     const upload = this.storage.findUpload(key);
-    if (upload?.spotId) {
+    if (!upload) {
+      return false;
+    }
+    if (upload.spotId) {
       await cancelSpotCreation(upload.spotId);
     }
-    if (upload) {
-      await this.removeUpload(upload);
-      this.requestPass();
-    }
+    await this.removeUpload(upload);
+    this.requestPass();
+    return true;
   }
 
   /** For account deletion. Makes no request, and also works after `stop`. */

@@ -4,6 +4,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Sheet, type SheetHandle } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
+import { useToast } from '../../components/Toast';
 import type { PendingUpload } from '../../store/uploadQueue';
 import { useTheme } from '../../styles/useTheme';
 import {
@@ -31,9 +32,16 @@ export function UploadQueueSheet({
   const { tw } = useTheme();
   const queue = useUploadQueue();
   const uploads = usePendingUploads();
+  const showToast = useToast();
   const sheetRef = useRef<SheetHandle>(null);
   const [initialRowCount] = useState(Math.max(uploads.length, MIN_ROW_COUNT));
   const [uploadToDiscard, setUploadToDiscard] = useState<PendingUpload>();
+
+  async function discardUpload(key: string): Promise<void> {
+    if (!(await queue.discardUpload(key))) {
+      showToast('It had already posted. You can delete it from your profile.');
+    }
+  }
 
   return (
     <Sheet
@@ -69,7 +77,7 @@ export function UploadQueueSheet({
           confirmLabel="Discard"
           cancelLabel="Keep"
           isDestructive
-          onConfirm={() => queue.discardUpload(uploadToDiscard.idempotencyKey)}
+          onConfirm={() => discardUpload(uploadToDiscard.idempotencyKey)}
           onClosed={() => setUploadToDiscard(undefined)}
         />
       )}

@@ -12,6 +12,8 @@ import { TopBar } from './TopBar';
 interface CameraGateProps {
   /** Shown before the system prompt. */
   introduction: ReactNode;
+  /** Shows `introduction` even if the camera is permitted. */
+  isIntroductionRequired?: boolean;
   onClose(): void;
   renderCamera(facings: CameraFacing[]): ReactElement;
 }
@@ -19,6 +21,7 @@ interface CameraGateProps {
 /** Renders the camera if one exists and is permitted, and an explanation otherwise. */
 export function CameraGate({
   introduction,
+  isIntroductionRequired = false,
   onClose,
   renderCamera,
 }: CameraGateProps): ReactElement {
@@ -31,7 +34,11 @@ export function CameraGate({
     queryFn: camera.listFacings,
   });
 
-  if (permission.status === 'granted' && facings?.length) {
+  if (
+    permission.status === 'granted' &&
+    facings?.length &&
+    !isIntroductionRequired
+  ) {
     return renderCamera(facings);
   }
 
@@ -59,7 +66,7 @@ export function CameraGate({
         />
       );
     }
-    return permission.status === 'requestable' && introduction;
+    return permission.status && introduction;
   }
 
   return (

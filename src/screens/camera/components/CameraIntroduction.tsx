@@ -3,12 +3,21 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { usePermission } from '../../../hooks/usePermission';
+import { markIntroductionSeen } from '../../../store/cameraSetup';
+import { useAppDispatch } from '../../../store/hooks';
 import { useTheme } from '../../../styles/useTheme';
 import { InfoRow } from './InfoRow';
 
 export function CameraIntroduction(): ReactElement {
   const { tw } = useTheme();
   const { requestPermission } = usePermission('camera');
+  const dispatch = useAppDispatch();
+
+  function continueToCamera(): void {
+    dispatch(markIntroductionSeen());
+    requestPermission();
+  }
+
   return (
     <View style={tw`grow gap-5 px-5`}>
       <View style={tw`grow justify-center gap-5`}>
@@ -17,7 +26,7 @@ export function CameraIntroduction(): ReactElement {
             Pin what you see
           </AppText>
           <AppText color="foreground-muted">
-            Your phone will ask you for three things.
+            Here's what Hereabouts asks for, and why.
           </AppText>
         </View>
         <InfoRow
@@ -36,7 +45,7 @@ export function CameraIntroduction(): ReactElement {
           description="Optional. Without it, your videos are silent."
         />
       </View>
-      <Button label="Continue" onPress={requestPermission} />
+      <Button label="Continue" onPress={continueToCamera} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePermission } from '../../../hooks/usePermission';
@@ -72,6 +72,18 @@ export function PositionRow({ state }: { state: PositionState }): ReactElement {
   const permission = usePermission('location');
   const message = describePosition(state);
   useAnnouncement(state.position ? message.description : message.title);
+
+  function openSettings(): void {
+    // Android's page for the app has no switch for location services.
+    if (state.status === 'services_disabled' && Platform.OS === 'android') {
+      Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(
+        permission.openSettings,
+      );
+    } else {
+      permission.openSettings();
+    }
+  }
+
   return (
     <View style={tw`gap-3`}>
       <InfoRow {...message} />
@@ -81,7 +93,7 @@ export function PositionRow({ state }: { state: PositionState }): ReactElement {
           icon="cog-outline"
           variant="secondary"
           size="medium"
-          onPress={permission.openSettings}
+          onPress={openSettings}
         />
       )}
       {state.status === 'not_requested' && (

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { CameraFacing } from '../../../device/camera';
 import type { LocationFix } from '../../../device/location';
@@ -19,24 +19,6 @@ interface SpotCameraProps {
   onClose(): void;
 }
 
-/** The system shows one prompt at a time. */
-function useRemainingPermissionPrompts(): void {
-  const isFocused = useIsFocused();
-  const location = usePermission('location');
-  const microphone = usePermission('microphone');
-  const isLocationAnswered =
-    location.status !== undefined && location.status !== 'requestable';
-  const { status, requestPermission } = isLocationAnswered
-    ? microphone
-    : location;
-
-  useEffect(() => {
-    if (isFocused && status === 'requestable') {
-      requestPermission();
-    }
-  }, [isFocused, requestPermission, status]);
-}
-
 export function SpotCamera({
   facings,
   onClose,
@@ -44,7 +26,6 @@ export function SpotCamera({
   const navigation = useNavigation();
   const isActive = useIsScreenActive();
   const microphone = usePermission('microphone');
-  useRemainingPermissionPrompts();
 
   const fixesRef = useRef<LocationFix[]>([]);
   const gps = useGps(true, fix => {

@@ -23,22 +23,24 @@ const PERMISSION_PROBLEMS: Record<PermissionStatus, GpsProblem | null> = {
 
 const NO_READING: Gps = { latestFix: null, problem: null };
 
-/** Watches the position while `isEnabled`, the screen is active and precise location is granted. */
+/** Watches the position while `isEnabled` and the screen is active. Never prompts. */
 export function useGps(
   isEnabled: boolean,
   onFix: (fix: LocationFix) => void,
 ): Gps {
   const { location } = useDevice();
   const { status } = usePermission('location');
-  const isWatching = useIsScreenActive() && isEnabled && status === 'granted';
+  // iOS reports disabled location services as a denial. Only a watch tells the two apart.
+  const canWatch = status === 'granted' || status === 'denied';
+  const isWatching = useIsScreenActive() && isEnabled && canWatch;
   const [reading, setReading] = useState(NO_READING);
   const reportFix = useEffectEvent(onFix);
 
   useEffect(() => {
+    setReading(NO_READING);
     if (!isWatching) {
       return;
     }
-    setReading(NO_READING);
     return location.watchPosition(
       fix => {
         setReading({ latestFix: fix, problem: fix.isMocked ? 'mocked' : null });
@@ -53,7 +55,7 @@ export function useGps(
   }, [isWatching, location]);
 
   const permissionProblem = status && PERMISSION_PROBLEMS[status];
-  return permissionProblem
+  return permissionProblem && reading.problem !== 'services_disabled'
     ? { latestFix: null, problem: permissionProblem }
     : reading;
 }
