@@ -1,0 +1,200 @@
+import type { Schemas } from '../src/api/types';
+import {
+  API_URL,
+  createMember,
+  expect,
+  LINCOLN_PARK,
+  test,
+  type Member,
+} from './support';
+import {
+  getButton,
+  holdShutter,
+  openCamera,
+  postFirstSpot,
+  takePhoto,
+} from './support/capture';
+
+const ORANGE = 'rgb(255, 122, 61)';
+const PURPLE = 'rgb(139, 92, 246)';
+const EVANSTON = { lat: 42.0974, lng: -87.6833 };
+
+async function listSpots(member: Member): Promise<Schemas['Spot'][]> {
+  const route = `/users/${member.id}/spots`;
+  return (await member.call<Schemas['SpotPage']>('GET', route)).items;
+}
+
+async function fetchSpotCount(member: Member): Promise<number> {
+  return (await member.call<Schemas['OwnUser']>('GET', '/me')).spotCount;
+}
+
+function listBackgroundColors(pin: Element): string[] {
+  return [...pin.querySelectorAll('*')].map(
+    element => getComputedStyle(element).backgroundColor,
+  );
+}
+
+test('acceptance check 2: with location denied, Post is disabled and Settings is offered', async ({
+  page,
+  phone,
+}) => {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member, device: { locationPermission: 'denied' } });
+
+  await takePhoto(page);
+
+  await expect(page.getByText('Location access is off')).toBeVisible();
+  await expect(getButton(page, 'Post')).toBeDisabled();
+  await getButton(page, 'Open Settings').click();
+  expect((await phone.readLog()).settingsOpenCount).toBe(1);
+});
+
+test('acceptance check 3: a posted photo is an orange pin at the device position', async ({
+  page,
+  phone,
+}) => {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member });
+
+  await takePhoto(page);
+  await page.getByLabel('Caption').fill('Last of the snow. ');
+  await postFirstSpot(page);
+
+  const pin = page.getByTestId('pin-photo');
+  await expect(pin).toBeVisible();
+  await expect.poll(() => pin.evaluate(listBackgroundColors)).toContain(ORANGE);
+  await phone.waitForMap();
+  const mapState = await phone.getMapState();
+  expect(mapState?.center.lat).toBeCloseTo(LINCOLN_PARK.lat, 3);
+  expect(mapState?.center.lng).toBeCloseTo(LINCOLN_PARK.lng, 3);
+  expect(await listSpots(member)).toMatchObject([
+    { ...LINCOLN_PARK, caption: 'Last of the snow.', mediaType: 'photo' },
+  ]);
+  expect(await fetchSpotCount(member)).toBe(1);
+});
+
+test('acceptance check 4: a 20 s hold posts a compressed clip of at most 15 s as a purple pin', async ({
+  page,
+  phone,
+}) => {
+  test.slow();
+  const member = await createMember('trail_ana');
+  await phone.launch({ member });
+
+  await openCamera(page);
+  await holdShutter(page);
+  await page.waitForTimeout(20_000);
+  await page.mouse.up();
+  await getButton(page, 'Retake').waitFor({ timeout: 120_000 });
+  await postFirstSpot(page);
+
+  const pin = page.getByTestId('pin-video');
+  await expect(pin).toBeVisible({ timeout: 120_000 });
+  await expect.poll(() => pin.evaluate(listBackgroundColors)).toContain(PURPLE);
+  const [spot] = await listSpots(member);
+  expect(spot?.durationSec).toBeGreaterThan(14);
+  expect(spot?.durationSec).toBeLessThanOrEqual(15);
+  const [compression] = (await phone.readLog()).compressions;
+  const servedFile = await (await fetch(spot?.mediaUrl ?? '')).blob();
+  expect(servedFile.size).toBeLessThan(compression?.inputBytes ?? 0);
+});
+
+test('acceptance check 11: a spot posted in airplane mode uploads when the network returns', async ({
+  page,
+  phone,
+}) => {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member, device: { network: 'offline' } });
+
+  await takePhoto(page);
+  await postFirstSpot(page);
+  await expect(page.getByText('1 spot waiting')).toBeVisible();
+  expect(await fetchSpotCount(member)).toBe(0);
+
+  await phone.setAirplaneMode(false);
+
+  await expect(page.getByTestId('pin-photo')).toBeVisible();
+  await expect(page.getByText('1 spot waiting')).toBeHidden();
+  await expect.poll(() => phone.listFileNames()).toEqual([]);
+});
+
+test('a queued spot survives a restart and is pinned where it was captured, 20 km away', async ({
+  page,
+  phone,
+}) => {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member, device: { network: 'offline' } });
+  await takePhoto(page);
+  await postFirstSpot(page);
+
+  await phone.setDevice({ position: EVANSTON });
+  await phone.restart();
+  await expect(page.getByText('1 spot waiting')).toBeVisible();
+  await phone.moveMap({ center: EVANSTON, zoom: 12 });
+  await phone.setAirplaneMode(false);
+
+  await expect(page.getByText('Your spot is on the map.')).toBeVisible();
+  expect(await listSpots(member)).toMatchObject([LINCOLN_PARK]);
+  expect((await phone.getMapState())?.center.lat).toBeCloseTo(EVANSTON.lat, 3);
+});
+
+test('a lost response to POST /spots leaves one spot', async ({
+  page,
+  phone,
+  consoleErrors,
+}) => {
+  consoleErrors.allow(/ERR_FAILED/);
+  const member = await createMember('trail_ana');
+  await phone.launch({ member });
+  await page.route(
+    `${API_URL}/spots`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await takePhoto(page);
+  await postFirstSpot(page);
+
+  await expect(page.getByText('Your spot is on the map.')).toBeVisible();
+  expect(await listSpots(member)).toHaveLength(1);
+  expect(await fetchSpotCount(member)).toBe(1);
+});
+
+test('with the microphone denied, a brief hold posts a silent clip', async ({
+  page,
+  phone,
+}) => {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member, device: { microphonePermission: 'denied' } });
+
+  await openCamera(page);
+  await holdShutter(page);
+  await page.mouse.up();
+  await postFirstSpot(page);
+
+  await expect(page.getByTestId('pin-video')).toBeVisible({ timeout: 60_000 });
+  const [spot] = await listSpots(member);
+  expect(spot?.durationSec).toBeGreaterThan(0.9);
+});
+
+test('a pinch zooms the camera', async ({ page, phone }) => {
+  await phone.launch({ member: await createMember('trail_ana') });
+  await openCamera(page);
+  await expect(getButton(page, 'Zoom 1×')).toBeVisible();
+
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 120; offset += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x: 195 - offset, y: 350 },
+        { id: 1, x: 195 + offset, y: 350 },
+      ],
+    });
+  }
+
+  await expect(page.getByRole('button', { name: /Zoom [2-6]/ })).toBeVisible();
+});

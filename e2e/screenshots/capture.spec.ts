@@ -1,0 +1,177 @@
+import type { DeviceSettings } from '../../dev/deviceSettings';
+import { API_URL, expect, signInSeededMember, test } from '../support';
+import {
+  getButton,
+  holdShutter,
+  openCamera,
+  postFirstSpot,
+  takePhoto,
+} from '../support/capture';
+
+const LOCATION_PROBLEMS: [string, Partial<DeviceSettings>, string][] = [
+  ['no-gps', { gps: 'no_signal' }, 'Waiting for GPS.'],
+  ['services-off', { gps: 'services_disabled' }, 'Location services are off'],
+  ['mocked', { gps: 'mocked' }, 'Your location is simulated'],
+  ['denied', { locationPermission: 'denied' }, 'Location access is off'],
+  ['approximate', { locationPermission: 'approximate' }, 'Precise location is'],
+];
+
+test('camera', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await phone.launch({ member, device: { cameraPermission: 'requestable' } });
+  await openCamera(page);
+  await page.getByText('Pin what you see').waitFor();
+  await saveScreenshot('camera-introduction');
+
+  await getButton(page, 'Continue').click();
+  await page.getByText('GPS ±8 m').waitFor();
+  await saveScreenshot('camera');
+
+  await holdShutter(page);
+  await page.getByText(/0:0[3-9] \//).waitFor();
+  await saveScreenshot('camera-recording');
+  await page.mouse.up();
+  await getButton(page, 'Retake').waitFor({ timeout: 90_000 });
+  await saveScreenshot('preview-video');
+});
+
+test('camera problems', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await phone.launch({
+    member,
+    device: { microphonePermission: 'denied', accuracyM: 240 },
+  });
+  await openCamera(page);
+  await page.getByText('Weak GPS').waitFor();
+  await saveScreenshot('camera-microphone-denied');
+
+  await phone.setDevice({ isStorageFull: true, gps: 'services_disabled' });
+  await getButton(page, 'Take photo').click();
+  await page.getByText('out of storage').waitFor();
+  await saveScreenshot('camera-storage-full');
+
+  await phone.setDevice({ isStorageFull: false, cameraFault: 'interrupted' });
+  await getButton(page, 'Take photo').click({ delay: 1500 });
+  await page.getByText('Recording interrupted').waitFor();
+  await saveScreenshot('camera-interrupted');
+
+  await phone.setDevice({ cameraFault: 'unavailable' });
+  await page.getByText("The camera isn't available").waitFor();
+  await saveScreenshot('camera-unavailable');
+
+  await phone.setForeground(false);
+  await phone.setDevice({ cameraPermission: 'denied' });
+  await phone.setForeground(true);
+  await page.getByText('Camera access is off').waitFor();
+  await saveScreenshot('camera-denied');
+
+  await phone.launch({ member, device: { cameras: 'none' } });
+  await openCamera(page);
+  await page.getByText('No camera found').waitFor();
+  await saveScreenshot('camera-missing');
+});
+
+test('preview', async ({ page, phone, saveScreenshot }) => {
+  await phone.launch({ member: await signInSeededMember('trail_ana') });
+  await takePhoto(page);
+  await page.getByLabel('Caption').fill('Snow on the way up. '.repeat(11));
+  await saveScreenshot('preview-caption-too-long');
+
+  await page.getByLabel('Caption').fill('Last of the snow on the way up.');
+  await page.getByLabel('Caption').blur();
+  await saveScreenshot('preview');
+
+  await getButton(page, 'Retake').click();
+  await getButton(page, 'Keep').hover();
+  await saveScreenshot('preview-discard');
+  await getButton(page, 'Keep').click();
+
+  await phone.setDevice({ isStorageFull: true });
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Post publicly').hover();
+  await saveScreenshot('preview-first-post');
+  await getButton(page, 'Post publicly').click();
+  await page.getByText('out of storage').waitFor();
+  await saveScreenshot('preview-storage-full');
+});
+
+test('preview without a position', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await phone.launch({ member, device: { gps: 'no_signal' } });
+  await takePhoto(page);
+  for (const [name, device, text] of LOCATION_PROBLEMS) {
+    await phone.setForeground(false);
+    await phone.setDevice(device);
+    await phone.setForeground(true);
+    await page.getByText(text).waitFor();
+    await saveScreenshot(`preview-${name}`);
+  }
+
+  await phone.setForeground(false);
+  await phone.setDevice({ locationPermission: 'granted', gps: 'no_signal' });
+  await phone.setForeground(true);
+  await page.getByText('No GPS in time.').waitFor({ timeout: 40_000 });
+  await saveScreenshot('preview-gps-expired');
+});
+
+test('upload queue', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await phone.launch({ member, device: { network: 'offline' } });
+  await takePhoto(page);
+  await page.getByLabel('Caption').fill('Last of the snow on the way up.');
+  await postFirstSpot(page);
+  await openCamera(page);
+  await getButton(page, 'Flip camera').click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Post').click();
+  await openCamera(page);
+  await holdShutter(page);
+  await page.mouse.up();
+  await getButton(page, 'Post').click();
+  await page.getByText('3 spots waiting').waitFor();
+  await saveScreenshot('queue-offline');
+
+  await page.route(
+    `${API_URL}/media`,
+    route =>
+      route.fulfill({
+        status: 422,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code: 'media_unreadable', message: 'file is truncated' },
+      }),
+    { times: 1 },
+  );
+  await phone.throttleUploads(8000);
+  await phone.setAirplaneMode(false);
+  await page.getByText(/Uploading · [1-9]\d%/).waitFor({ timeout: 60_000 });
+  await saveScreenshot('queue-uploading');
+
+  await page.getByText('Posting 2 spots').click();
+  await expect(page.getByText("The file couldn't be read.")).toBeVisible();
+  await getButton(page, 'Close').hover();
+  await saveScreenshot('queue-list');
+
+  await getButton(page, 'Discard').last().click();
+  await getButton(page, 'Keep').hover();
+  await saveScreenshot('queue-discard');
+  await getButton(page, 'Keep').click();
+  await getButton(page, 'Close').click();
+  await phone.setAirplaneMode(true);
+  await page.getByText("1 spot didn't post").hover();
+  await saveScreenshot('queue-failed');
+});
+
+test('profile photo camera', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await phone.launch({ member, device: { cameraPermission: 'requestable' } });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Edit profile').click();
+  await getButton(page, 'Change profile photo').click();
+  await page.getByText('Take a new photo').click();
+  await getButton(page, 'Continue').hover();
+  await saveScreenshot('avatar-camera-introduction');
+
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await saveScreenshot('avatar-camera');
+});

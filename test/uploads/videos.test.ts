@@ -1,0 +1,88 @@
+import { NETWORK_FAILURE } from '../fakes/server';
+import { advanceTime, createQueueFixture } from '../support/uploadQueue';
+
+const VIDEO = { mediaType: 'video' };
+
+let fixture;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  fixture = createQueueFixture();
+  await fixture.launchApp();
+});
+
+afterEach(() => fixture.queue.stop());
+
+test('a video is compressed once, however often its upload fails', async () => {
+  fixture.failUploads(NETWORK_FAILURE);
+  await fixture.postCapture('a', VIDEO);
+
+  await fixture.launchApp();
+
+  expect(fixture.disk.compression.compressVideo).toHaveBeenCalledTimes(1);
+  expect(fixture.backend.spots).toMatchObject([{ content: 'compressed a' }]);
+});
+
+test('the original is uploaded if compression fails', async () => {
+  fixture.disk.compression.compressVideo.mockRejectedValue(new Error('codec'));
+
+  await fixture.postCapture('a', VIDEO);
+
+  expect(fixture.backend.spots).toMatchObject([{ content: 'a' }]);
+});
+
+describe('while the server transcodes', () => {
+  beforeEach(async () => {
+    fixture.backend.initialStatus = 'uploading';
+    await fixture.postCapture('a', VIDEO);
+    fixture.backend.initialStatus = 'live';
+  });
+
+  test('the file is kept until the spot is live', async () => {
+    await advanceTime(10_000);
+    expect(fixture.disk.persistentFiles.size).toBe(1);
+
+    fixture.backend.spots[0].status = 'live';
+    await advanceTime(2000);
+
+    expect(fixture.onPosted).toHaveBeenCalledTimes(1);
+    expect(fixture.disk.persistentFiles.size).toBe(0);
+  });
+
+  test('later captures are posted', async () => {
+    await fixture.postCapture('b');
+
+    expect(fixture.listUploads()).toMatchObject([{ idempotencyKey: 'a' }]);
+  });
+
+  test('a failed job fails the capture, and Retry uploads it again', async () => {
+    fixture.backend.spots.pop();
+    await advanceTime(2000);
+    expect(fixture.listUploads()).toMatchObject([{ state: 'failed' }]);
+
+    fixture.queue.retryUpload('a');
+    await advanceTime();
+
+    expect(fixture.upload).toHaveBeenCalledTimes(2);
+    expect(fixture.listPostedKeys()).toEqual(['a']);
+  });
+
+  test('Discard deletes the spot', async () => {
+    fixture.server.routes['DELETE /spots/a'] = { status: 204 };
+
+    await fixture.queue.discardUpload('a');
+
+    expect(fixture.server.getRequests('DELETE /spots/a')).toHaveLength(1);
+    expect(fixture.listUploads()).toEqual([]);
+  });
+
+  test('Discard keeps the capture if the spot cannot be deleted', async () => {
+    fixture.server.routes['DELETE /spots/a'] = NETWORK_FAILURE;
+
+    await expect(fixture.queue.discardUpload('a')).rejects.toMatchObject({
+      code: 'network',
+    });
+
+    expect(fixture.listUploads()).toHaveLength(1);
+  });
+});
