@@ -31,13 +31,9 @@ def fit_size(size: Size, max_short_edge: int, max_long_edge: int) -> Size:
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
-def fit_thumbnail_size(size: Size) -> Size:
-    return fit_size(size, THUMBNAIL_SHORT_EDGE_PX, THUMBNAIL_LONG_EDGE_PX)
-
-
 def write_thumbnail(image: Image.Image, output_directory: Path) -> Path:
     path = output_directory / MediaFile.THUMBNAIL
-    size = fit_thumbnail_size(image.size)
+    size = fit_size(image.size, THUMBNAIL_SHORT_EDGE_PX, THUMBNAIL_LONG_EDGE_PX)
     thumbnail = image.resize(size, Image.Resampling.HAMMING, reducing_gap=1)
     thumbnail.save(path, quality=THUMBNAIL_QUALITY)
     return path

@@ -6,6 +6,8 @@ from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import UUID, uuid4
 
+from hereabouts.auth.accounts import lock_active_account
+from hereabouts.auth.sign_ins import UnauthorizedError
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import commit_transaction, db
 from hereabouts.core.jobs import enqueue_job
@@ -30,10 +32,13 @@ def accept_upload(uploader_id: UUID, source: IO[bytes]) -> Media:
             shutil.copyfileobj(source, input_file)
         processed = process_file(input_path, Path(directory_name))
 
+        # The account can be deleted during a slow upload.
+        lock_active_account(uploader_id)
         media = create_media(uploader_id, processed)
         commit_transaction()
         # The lock keeps an account's deletion from purging the row while its files are written.
-        db.session.refresh(media, with_for_update=True)
+        if db.session.get(Media, media.id, with_for_update=True) is None:
+            raise UnauthorizedError
         try:
             store_media(media, processed)
         except Exception:

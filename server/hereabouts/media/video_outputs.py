@@ -13,7 +13,7 @@ from hereabouts.media.limits import (
 )
 from hereabouts.media.probe import VideoFile
 from hereabouts.media.probe_output import Stream
-from hereabouts.media.processed import Size, fit_size, fit_thumbnail_size
+from hereabouts.media.processed import Size, fit_size
 
 AAC_MAX_SAMPLES_PER_PACKET = 2048
 AUDIO_SAMPLE_RATE = 48_000
@@ -56,9 +56,9 @@ def compute_audio_duration(source: VideoFile, sample_rate: int) -> float:
     return round(min(source.video.duration_sec, VIDEO_MAX_DURATION_SEC - packet_duration_sec), 3)
 
 
-def scale_to_sdr(frames: FilterableStream, stream: Stream, size: Size) -> FilterableStream:
-    """ffmpeg has already applied the display matrix to `frames`."""
-    frames = frames.filter("scale", *size, out_range="tv").filter("setsar", 1)
+def normalize_frames(frames: FilterableStream, stream: Stream) -> FilterableStream:
+    """Convert to the served size and to SDR. ffmpeg has already applied the display matrix."""
+    frames = frames.filter("scale", *fit_video_size(stream), out_range="tv").filter("setsar", 1)
     if not stream.is_hdr:
         return frames
     return (
@@ -76,7 +76,7 @@ def build_poster_output(source: VideoFile, path: Path) -> OutputStream:
     stream = source.video.stream
     # A separate input stops decoding after one frame while another output reads the whole file.
     frames = open_input(source.path, threads=1)[str(stream.index)]
-    poster = scale_to_sdr(frames, stream, fit_thumbnail_size(stream.display_size))
+    poster = normalize_frames(frames, stream)
     return poster.output(str(path), vframes=1, pix_fmt="rgb24", fps_mode="vfr")
 
 
@@ -98,7 +98,7 @@ def build_transcode_output(source: VideoFile, path: Path) -> OutputStream:
         .filter("fps", frame_rate)
         .trim(end_frame=max(1, round(video.duration_sec * frame_rate)))
     )
-    streams = [scale_to_sdr(frames, video.stream, fit_video_size(video.stream))]
+    streams = [normalize_frames(frames, video.stream)]
     if audio := source.audio:
         streams.append(
             input_file[str(audio.stream.index)]

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import update
 
@@ -110,4 +112,18 @@ def test_purge_can_run_twice(ana, upload_photo, run_task, count_stored_media):
     run_task("media.purge_media", media_id)
     run_task("media.purge_media", media_id)
 
+    assert count_stored_media() == (0, 0)
+
+
+def test_upload_that_outlasts_its_account_stores_nothing(ana, monkeypatch, count_stored_media):
+    process_file = uploads.process_file
+
+    def delete_account_then_process(*arguments):
+        with ThreadPoolExecutor(1) as executor:
+            executor.submit(ana.delete, "/me", json={"handle": "trail_ana"}).result()
+        return process_file(*arguments)
+
+    monkeypatch.setattr(uploads, "process_file", delete_account_then_process)
+
+    assert upload_file(ana, read_sample("photo_progressive.jpg")).status_code == 401
     assert count_stored_media() == (0, 0)
