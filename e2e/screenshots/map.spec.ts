@@ -69,6 +69,7 @@ test('own spots', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await getButton(page, 'View on map').click();
+  await expect(page.getByText('Only your spots')).toBeVisible();
   await expect(getButton(page, SPOTS_HERE)).toBeVisible();
   await saveScreenshot('map-own-spots');
 });
@@ -78,7 +79,7 @@ test('network failures', async ({ page, phone, saveScreenshot }) => {
   await moveToCity(phone);
   await phone.setDevice({ network: 'unreachable' });
   await page.getByRole('radio', { name: 'Month' }).click();
-  await expect(page.getByText("Couldn't load spots")).toBeVisible();
+  await expect(page.getByText("Spots didn't load")).toBeVisible();
   await saveScreenshot('map-error');
 
   await phone.setAirplaneMode(true);
@@ -89,6 +90,13 @@ test('loading', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone, { network: 'unresponsive' });
   await expect(page.getByText('Finding spots…')).toBeVisible();
   await saveScreenshot('map-loading');
+});
+
+test('thumbnails that fail', async ({ page, phone, saveScreenshot }) => {
+  await page.route('**/thumb.jpg', route => route.fulfill({ status: 404 }));
+  await launchMap(phone);
+  await moveToCity(phone);
+  await saveScreenshot('map-without-thumbnails');
 });
 
 test('tile failure', async ({ page, phone, saveScreenshot }) => {

@@ -22,6 +22,7 @@ function groupPins<Pin extends Coordinate>(
   // Supercluster starts each cluster from the first free point, which is the newest.
   const clusterIndex = new Supercluster<{ index: number }>({
     maxZoom: 0,
+    nodeSize: 16,
     radius: CLUSTER_RADIUS_PT / 2 ** zoom,
   }).load(
     pins.map(({ lat, lng }, index) => ({

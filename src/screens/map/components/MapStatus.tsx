@@ -25,7 +25,7 @@ export function MapStatus({
     return (
       <StatusPill
         icon="cloud-alert-outline"
-        text="Couldn't load spots"
+        text="Spots didn't load"
         onRetry={pins.reload}
       />
     );

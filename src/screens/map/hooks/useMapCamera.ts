@@ -19,7 +19,7 @@ export interface MapCameraControls {
   /** The last resting position, or the globe before the first. */
   getCamera(): MapCamera;
   showStreetsAt(center: Coordinate): void;
-  /** `coordinates` must not be empty. */
+  /** Centres on the first of `coordinates`, which must not be empty, if they cannot all fit. */
   showAll(coordinates: Coordinate[]): void;
   /** Zooms in by at least one level, so that a cluster always gets closer to splitting. */
   zoomInOn(coordinates: Coordinate[]): void;
@@ -62,7 +62,11 @@ export function useMapCamera(): MapCameraControls {
       showStreetsAt: center => moveCamera(center, STREET_ZOOM),
       showAll(coordinates) {
         const { center, zoom } = fitCamera(coordinates, freeSize, STREET_ZOOM);
-        moveCamera(center, zoom);
+        // The middle of spots that span more than one side of the globe may show none of them.
+        moveCamera(
+          zoom < globeZoom ? (coordinates[0] ?? center) : center,
+          zoom,
+        );
       },
       zoomInOn(coordinates) {
         const fitted = fitCamera(coordinates, freeSize, MAX_CLUSTER_ZOOM);
