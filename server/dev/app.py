@@ -8,7 +8,8 @@ from flask_cors import CORS
 
 import hereabouts.app
 from dev.settings import STATE_DIRECTORY, DevelopmentSettings
-from dev.stand_ins import RecordingPushGateway
+from dev.stand_ins import PreviewTokenVerifier, RecordingPushGateway
+from hereabouts.auth.models import SocialProvider
 from hereabouts.core.integrations import Integrations, read_system_clock
 from hereabouts.core.storage_factory import build_media_storage
 from hereabouts.settings import Settings
@@ -21,6 +22,7 @@ def create_app(
     integrations = Integrations(
         media_storage=build_media_storage(settings),
         push_gateway=RecordingPushGateway(STATE_DIRECTORY / "pushes.jsonl"),
+        social_verifiers=dict.fromkeys(SocialProvider, PreviewTokenVerifier()),
         clock=clock,
     )
     app = hereabouts.app.create_app(settings, integrations)

@@ -4,6 +4,9 @@ import json
 from pathlib import Path
 from uuid import UUID
 
+from hereabouts.auth.social.errors import InvalidSocialTokenError
+from hereabouts.auth.social.id_tokens import build_social_claims
+from hereabouts.core.integrations import SocialClaims
 from hereabouts.core.push import PushPayload
 from hereabouts.notifications.push_gateway import SocketPushGateway
 
@@ -23,3 +26,13 @@ class RecordingPushGateway(SocketPushGateway):
     def send(self, user_id: UUID, payload: PushPayload) -> None:
         append_json_line(self.log_path, {"userId": str(user_id), "payload": payload})
         super().send(user_id, payload)
+
+
+class PreviewTokenVerifier:
+    """Accepts the browser preview's `dev:<email>` as proof of that address."""
+
+    def verify_token(self, id_token: str, nonce: str | None) -> SocialClaims:
+        prefix, _, email = id_token.lower().partition(":")
+        if prefix != "dev":
+            raise InvalidSocialTokenError("idToken does not have the form dev:<email>")
+        return build_social_claims({"sub": email, "email": email, "email_verified": True})

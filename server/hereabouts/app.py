@@ -15,6 +15,7 @@ from hereabouts.core.rate_limits import configure_rate_limits
 from hereabouts.core.realtime import configure_realtime
 from hereabouts.core.redis_client import configure_redis
 from hereabouts.core.request_tracking import configure_request_tracking
+from hereabouts.moderation.commands import moderation_commands
 from hereabouts.settings import Settings
 
 BLUEPRINT_MODULES = [
@@ -33,6 +34,7 @@ BLUEPRINT_MODULES = [
     "hereabouts.moderation.routes",
     "hereabouts.account_data.routes",
     "hereabouts.web.routes",
+    "hereabouts.web.account_routes",
 ]
 
 TASK_MODULES = [
@@ -78,4 +80,5 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app.before_request(authenticate_request)
     for module_name in BLUEPRINT_MODULES:
         app.register_blueprint(import_string(f"{module_name}:blueprint"))
+    app.cli.add_command(moderation_commands)
     return app

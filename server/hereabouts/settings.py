@@ -1,8 +1,10 @@
 """Settings, read from environment variables and validated at start-up."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
+from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from limits import parse
 from pydantic import (
     AfterValidator,
@@ -29,6 +31,15 @@ def validate_rate_limit(notation: str) -> str:
     return notation
 
 
+def validate_private_key(key: SecretStr) -> SecretStr:
+    """Accept a key on one line, with `\\n` for its line breaks, as environment files hold it."""
+    pem = key.get_secret_value().replace("\\n", "\n")
+    if not isinstance(load_pem_private_key(pem.encode(), None), EllipticCurvePrivateKey):
+        raise ValueError("must be an elliptic-curve private key in PEM format")
+    return SecretStr(pem)
+
+
+PrivateKey = Annotated[SecretStr, AfterValidator(validate_private_key)]
 RateLimitNotation = Annotated[str, AfterValidator(validate_rate_limit)]
 DatabaseUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
@@ -75,10 +86,16 @@ class Settings(BaseSettings):
 
     redis_key_prefix: str = "hereabouts"
     rate_limit: RateLimits = RateLimits()
+    log_level: Literal["INFO", "WARNING"] = "INFO"
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
     # They publish the association files, with which share links open the installed app.
     apple_team_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")
     android_certificate_fingerprints: str | None = Field(None, pattern=FINGERPRINT_LIST_PATTERN)
+    # They enable sign-in with Google and with Apple, which also needs `apple_team_id`.
+    google_web_client_id: str | None = None
+    apple_client_id: str = "app.hereabouts"
+    apple_key_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")
+    apple_private_key: PrivateKey | None = None
 
     @field_validator("media_directory")
     @classmethod
@@ -87,6 +104,16 @@ class Settings(BaseSettings):
         if directory is None and info.data.get("object_store", "invalid") is None:
             raise ValueError("required unless the OBJECT_STORE__ variables are set")
         return directory
+
+    @field_validator("apple_private_key")
+    @classmethod
+    def require_apple_settings(
+        cls, key: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        values = [key, info.data.get("apple_key_id"), info.data.get("apple_team_id")]
+        if (key or info.data.get("apple_key_id")) and not all(values):
+            raise ValueError("APPLE_PRIVATE_KEY, APPLE_KEY_ID and APPLE_TEAM_ID must all be set")
+        return key
 
     @field_validator("trusted_proxies", mode="before")
     @classmethod

@@ -5,6 +5,7 @@ import sys
 from pydantic import ValidationError
 
 from hereabouts.app import create_app
+from hereabouts.auth.social.providers import build_apple_token_client, build_social_verifiers
 from hereabouts.core.integrations import Integrations
 from hereabouts.core.logs import configure_logging
 from hereabouts.core.storage_factory import build_media_storage
@@ -32,9 +33,11 @@ def build_integrations(settings: Settings) -> Integrations:
     return Integrations(
         media_storage=build_media_storage(settings),
         push_gateway=SocketPushGateway(),
+        social_verifiers=build_social_verifiers(settings),
+        apple_token_client=build_apple_token_client(settings),
     )
 
 
-configure_logging()
 production_settings = load_settings()
+configure_logging(production_settings.log_level)
 app = create_app(production_settings, build_integrations(production_settings))

@@ -9,6 +9,7 @@ from sqlalchemy import exists, select
 from dev.app import create_app
 from dev.seed.accounts import seed_accounts
 from dev.seed.captures import CaptureLibrary
+from dev.seed.moderation import seed_moderation
 from dev.seed.social import seed_social_activity
 from dev.seed.spots import seed_spots
 from hereabouts.auth.models import Account
@@ -51,4 +52,5 @@ def seed_database(clock: SeedClock, library: CaptureLibrary) -> None:
     user_ids = seed_accounts(library)
     seed_spots(user_ids, library, now, clock.set_time)
     seed_social_activity(user_ids, now, clock.set_time)
+    seed_moderation(user_ids, now, clock.set_time)
     clock.set_time(now)

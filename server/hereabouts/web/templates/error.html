@@ -4,6 +4,9 @@
 {% if error.code == "spot_removed" %}
   {% set icon, heading = "map-marker-off-outline", "Spot removed" %}
   {% set explanation = "This spot is no longer on the map." %}
+{% elif error.code == "export_expired" %}
+  {% set icon, heading = "clock-outline", "This link has expired" %}
+  {% set explanation = "To get a new one, choose Download my data in the app’s Settings." %}
 {% elif error.status in (404, 410) %}
   {% set icon = "map-search-outline" %}
   {% set heading = "Spot not found" if error.code == "spot_not_found" else "Page not found" %}
