@@ -127,3 +127,11 @@ def test_simultaneous_retries_create_one_comment(ben, spot, send_concurrently):
 
     assert send_concurrently([request] * 6) == {201}
     assert len(fetch_ids(ben, f"/spots/{spot['id']}/comments")) == 1
+
+
+def test_user_hidden_after_authentication_cannot_write(ana, ben, spot, hide_user):
+    hide_user(ben)
+
+    assert send_reaction(ben, spot, "like").status_code == 401
+    assert send_comment(ben, spot).status_code == 401
+    assert ben.post(f"/users/{ana.id}/follow").status_code == 401
