@@ -5,20 +5,16 @@ import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { SEARCH_MAX_LENGTH, SEARCH_MIN_LENGTH } from '../../config/limits';
+import { SEARCH_MAX_LENGTH } from '../../config/limits';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppDispatch } from '../../store/hooks';
 import { addRecentSearch } from '../../store/recentSearches';
 import { useTheme } from '../../styles/useTheme';
-import { countCharacters } from '../../utils/text';
 import { RecentSearches } from './components/RecentSearches';
 import { SearchResults } from './components/SearchResults';
+import { isSearchable } from './isSearchable';
 
 const SEARCH_DEBOUNCE_MS = 200;
-
-function isSearchable(text: string): boolean {
-  return countCharacters(text.trim().replace(/^@/, '')) >= SEARCH_MIN_LENGTH;
-}
 
 export function SearchScreen(): ReactElement {
   const { tw } = useTheme();

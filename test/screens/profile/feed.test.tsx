@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import * as spotActions from '../../../src/screens/spot/components/SpotActions';
+import { buildSpot } from '../../support/builders';
+import {
+  buildPageReply,
+  findButton,
+  openTab,
+  pressButton,
+  renderFeed,
+  scrollIntoView,
+} from '../../support/social';
+
+const PHOTOS = [1, 2, 3].map(count =>
+  buildSpot({ id: `photo-${count}`, likeCount: count, commentCount: count }),
+);
+const VIDEOS = [1, 2].map(number =>
+  buildSpot({
+    id: `video-${number}`,
+    mediaType: 'video',
+    mediaUrl: `video-${number}.mp4`,
+    durationSec: 12,
+    commentCount: number,
+  }),
+);
+const LIKED_REPLY = {
+  data: { viewerReaction: 'like', likeCount: 40, dislikeCount: 0 },
+};
+
+function buildDetailRoutes(spot) {
+  return {
+    [`GET /spots/${spot.id}`]: { data: spot },
+    [`GET /spots/${spot.id}/comments`]: buildPageReply([]),
+    [`POST /spots/${spot.id}/reaction`]: LIKED_REPLY,
+  };
+}
+
+function listPlayingUris() {
+  return screen
+    .queryAllByTestId('video-player', { includeHiddenElements: true })
+    .map(player => player.props.uri);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('an empty feed leads to Search', async () => {
+  await renderFeed([]);
+  await screen.findByText('Follow people to see their spots.');
+
+  await pressButton('Find people');
+
+  expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
+});
+
+test('one reaction re-renders one card', async () => {
+  const renderActions = jest.spyOn(spotActions, 'SpotActions');
+  await renderFeed(PHOTOS, buildDetailRoutes(PHOTOS[1]));
+  await findButton('Like, 3 likes');
+  renderActions.mockClear();
+
+  await pressButton('Like, 2 likes');
+  await findButton('Remove like, 40 likes');
+
+  const renderedIds = renderActions.mock.calls.map(([{ spot }]) => spot.id);
+  expect(new Set(renderedIds)).toEqual(new Set(['photo-2']));
+});
+
+test('a reaction in the detail shows in the feed', async () => {
+  await renderFeed(PHOTOS, buildDetailRoutes(PHOTOS[1]));
+  await pressButton('Comment, 2 comments');
+  await screen.findByText(/No comments yet/);
+
+  await pressButton('Like, 2 likes');
+  await pressButton('Back');
+
+  expect(await findButton('Remove like, 40 likes')).toBeVisible();
+});
+
+test('only the first video in view plays', async () => {
+  await renderFeed(VIDEOS);
+  await findButton('Comment, 2 comments');
+
+  await scrollIntoView(...VIDEOS);
+  expect(listPlayingUris()).toEqual(['video-1.mp4']);
+
+  await scrollIntoView(VIDEOS[1]);
+  expect(listPlayingUris()).toEqual(['video-2.mp4']);
+});
+
+test("opening a video's detail stops the feed's player", async () => {
+  await renderFeed(VIDEOS, buildDetailRoutes(VIDEOS[1]));
+  await findButton('Comment, 2 comments');
+  await scrollIntoView(...VIDEOS);
+
+  await pressButton('Comment, 2 comments');
+
+  await screen.findByText(/No comments yet/);
+  expect(listPlayingUris()).toEqual(['video-2.mp4']);
+});
+
+test('leaving the tab stops the video', async () => {
+  await renderFeed(VIDEOS);
+  await findButton('Comment, 2 comments');
+  await scrollIntoView(...VIDEOS);
+
+  await openTab('Search');
+
+  expect(listPlayingUris()).toEqual([]);
+});

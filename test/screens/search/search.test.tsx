@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { isSearchable } from '../../../src/screens/search/isSearchable';
+import { buildUser } from '../../support/builders';
+import { renderApp } from '../../support/renderApp';
+import {
+  buildPageReply,
+  findButton,
+  openTab,
+  pressButton,
+} from '../../support/social';
+
+const SEARCH_ROUTE = 'GET /users/search';
+
+async function renderSearch(device = undefined) {
+  const app = await renderApp({
+    device,
+    routes: { [SEARCH_ROUTE]: buildPageReply([buildUser()]) },
+  });
+  await openTab('Search');
+  return app;
+}
+
+function typeSearchText(text) {
+  fireEvent.changeText(screen.getByLabelText('Search people'), text);
+}
+
+test.each([
+  ['b', false],
+  ['@b', false],
+  [' b ', false],
+  ['🦢', false],
+  ['bi', true],
+  ['@bi', true],
+])('isSearchable("%s") is %s', (text, expected) => {
+  expect(isSearchable(text)).toBe(expected);
+});
+
+test('fast typing sends one request, with trimmed text', async () => {
+  const { server } = await renderSearch();
+
+  ['bi', 'bir', 'bird '].forEach(typeSearchText);
+
+  await findButton('Follow @birdlines');
+  expect(
+    server.getRequests(SEARCH_ROUTE).map(({ params }) => params.q),
+  ).toEqual(['bird']);
+});
+
+test('a submitted search can be repeated after a restart', async () => {
+  const { device } = await renderSearch();
+  typeSearchText('bird');
+  fireEvent(screen.getByLabelText('Search people'), 'submitEditing');
+  await findButton('Follow @birdlines');
+  screen.unmount();
+
+  await renderSearch(device);
+  await pressButton('bird');
+
+  expect(await findButton('Follow @birdlines')).toBeVisible();
+});

@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, KeyboardAvoidingView } from 'react-native';
+import { buildSpotLink } from '../../../src/utils/links';
+import { NETWORK_FAILURE } from '../../fakes/server';
+import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
+import {
+  buildComment,
+  buildPageReply,
+  createDeferredRoute,
+  findButton,
+  pressButton,
+  renderSpotDetail,
+  selectMenuItem,
+} from '../../support/social';
+
+const LIST_ROUTE = `GET /spots/${SPOT_ID}/comments`;
+const POST_ROUTE = `POST /spots/${SPOT_ID}/comments`;
+const POSTED_REPLY = { status: 201, data: buildComment({ text: 'Lovely' }) };
+
+function findCommentField() {
+  return screen.findByLabelText('Add a comment');
+}
+
+async function sendComment(text) {
+  fireEvent.changeText(await findCommentField(), text);
+  await pressButton('Send');
+}
+
+test('a sent comment is listed and counted, and the field empties', async () => {
+  await renderSpotDetail({ routes: { [POST_ROUTE]: POSTED_REPLY } });
+
+  await sendComment(' Lovely ');
+
+  expect(await screen.findByText('Lovely')).toBeVisible();
+  expect(await findButton('Comment, 1 comment')).toBeVisible();
+  expect(await findCommentField()).toHaveDisplayValue('');
+});
+
+test('a failed comment keeps its text and shows the error', async () => {
+  await renderSpotDetail({ routes: { [POST_ROUTE]: NETWORK_FAILURE } });
+
+  await sendComment('Lovely');
+
+  expect(await screen.findByText(/Can't reach Hereabouts/)).toBeVisible();
+  expect(await findCommentField()).toHaveDisplayValue('Lovely');
+});
+
+test('a retry reuses the idempotency key, and edited text gets a new one', async () => {
+  const { server } = await renderSpotDetail({
+    routes: { [POST_ROUTE]: NETWORK_FAILURE },
+  });
+
+  for (const text of ['Lovely', 'Lovely', 'Lovely light']) {
+    await sendComment(text);
+    await screen.findByText(/Can't reach Hereabouts/);
+  }
+
+  const [firstKey, retryKey, editedKey] = server
+    .getRequests(POST_ROUTE)
+    .map(request => request.body.idempotencyKey);
+  expect(retryKey).toBe(firstKey);
+  expect(editedKey).not.toBe(firstKey);
+});
+
+test('text that is typed while a comment is being sent is kept', async () => {
+  const route = createDeferredRoute();
+  await renderSpotDetail({ routes: { [POST_ROUTE]: route.handler } });
+  await sendComment('Lovely');
+
+  fireEvent.changeText(await findCommentField(), 'And another thing');
+  await route.sendReply(POSTED_REPLY);
+
+  await screen.findByText('Lovely');
+  expect(await findCommentField()).toHaveDisplayValue('And another thing');
+});
+
+test('an unsent comment is still there when the spot opens again', async () => {
+  const { device } = await renderSpotDetail();
+  fireEvent.changeText(await findCommentField(), 'Half a thought');
+  await pressButton('Back');
+
+  await act(async () => device.links.emit(buildSpotLink(SPOT_ID)));
+
+  expect(await findCommentField()).toHaveDisplayValue('Half a thought');
+});
+
+test.each([
+  ['only spaces', '   ', false],
+  ['500 emoji', '🦢'.repeat(500), true],
+  ['501 emoji', '🦢'.repeat(501), false],
+])('Send with %s', async (_name, text, isEnabled) => {
+  await renderSpotDetail();
+
+  fireEvent.changeText(await findCommentField(), text);
+
+  expect(
+    screen.getByRole('button', { name: 'Send', disabled: !isEnabled }),
+  ).toBeVisible();
+});
+
+test('the comment field is inside a view that avoids the keyboard, and outside the list', async () => {
+  await renderSpotDetail();
+  const ancestorTypes = [];
+
+  for (let node = await findCommentField(); node; node = node.parent) {
+    ancestorTypes.push(node.type);
+  }
+
+  expect(ancestorTypes).toContain(KeyboardAvoidingView);
+  expect(ancestorTypes).not.toContain(FlatList);
+});
+
+test('the end of the list loads the next page', async () => {
+  await renderSpotDetail({
+    routes: {
+      [LIST_ROUTE]: ({ params }) =>
+        params.cursor
+          ? buildPageReply([buildComment({ id: 'older', text: 'Older' })])
+          : buildPageReply([buildComment()], { nextCursor: 'page-2' }),
+    },
+  });
+
+  fireEvent(await screen.findByText('That light!'), 'endReached');
+
+  expect(await screen.findByText('Older')).toBeVisible();
+});
+
+test("a visitor cannot delete another user's comment", async () => {
+  await renderSpotDetail({ comments: [buildComment()] });
+
+  await pressButton('Options for the comment by @birdlines');
+
+  await findButton('View profile');
+  expect(screen.queryByText('Delete comment')).toBeNull();
+});
+
+test("the spot's owner deletes another user's comment", async () => {
+  await renderSpotDetail({
+    spot: buildSpot({ authorId: OWN_USER_ID, commentCount: 1 }),
+    comments: [buildComment()],
+    routes: { 'DELETE /comments/comment-1': { status: 204 } },
+  });
+  await pressButton('Options for the comment by @birdlines');
+  await selectMenuItem('Delete comment');
+
+  await pressButton('Delete');
+
+  await waitFor(() =>
+    expect(screen.getByText(/No comments yet/)).toBeVisible(),
+  );
+  expect(await findButton('Comment, 0 comments')).toBeVisible();
+});
