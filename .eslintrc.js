@@ -41,7 +41,12 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['server/', 'src/api/schema.d.ts', '.local/', 'screenshots/'],
+  ignorePatterns: [
+    'server/',
+    'src/api/schema.d.ts',
+    '.local/',
+    '/screenshots/',
+  ],
   settings: {
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/extensions': ['.ts', '.tsx'],
