@@ -4,11 +4,14 @@ from hypothesis import settings as hypothesis_settings
 pytest_plugins = [
     "tests.support.application",
     "tests.support.members",
+    "tests.support.object_store",
     "tests.support.media_files",
     "tests.support.social",
     "tests.support.sockets",
     "tests.support.pins",
     "tests.support.spots",
+    "tests.support.safety",
+    "tests.support.social_providers",
 ]
 
 hypothesis_settings.register_profile(

@@ -3,6 +3,7 @@
 import logging
 
 from flask import Flask, Response, jsonify
+from psycopg.errors import ReadOnlySqlTransaction
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -71,7 +72,8 @@ def convert_exception(error: BaseException) -> ApiError:
     if isinstance(error, HTTPException) and error.code:
         code = HTTP_ERROR_CODES.get(error.code, "bad_request")
         return ApiError(error.code, code, error.description or error.name)
-    if isinstance(error, DEPENDENCY_ERRORS):
+    # PostgreSQL is read-only during a failover.
+    if isinstance(error, DEPENDENCY_ERRORS) or isinstance(error.__cause__, ReadOnlySqlTransaction):
         logger.warning("a dependency is unavailable", exc_info=error)
         return UnavailableError("a dependency of the server is unavailable")
     logger.error("unhandled exception", exc_info=error)

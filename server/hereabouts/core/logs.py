@@ -51,9 +51,9 @@ def describe_exception(error: BaseException) -> dict[str, object]:
     return description
 
 
-def build_message(record: logging.LogRecord) -> str:
+def build_message(record: logging.LogRecord, formatted_message: str) -> str:
     is_library_warning = record.levelno > logging.INFO and not record.name.startswith("hereabouts.")
-    message = str(record.msg) if is_library_warning else record.getMessage()
+    message = str(record.msg) if is_library_warning else formatted_message
     if message.startswith(INVALID_REQUEST_PREFIX):
         return INVALID_REQUEST_PREFIX
     return SENSITIVE_TEXT.sub("[redacted]", message)
@@ -61,7 +61,7 @@ def build_message(record: logging.LogRecord) -> str:
 
 def add_record_content(_logger: object, _method_name: str, entry: EventDict) -> EventDict:
     record: logging.LogRecord = entry["_record"]
-    entry |= {"event": build_message(record), "pid": record.process}
+    entry |= {"event": build_message(record, entry["event"]), "pid": record.process}
     # Libraries attach raw values through `extra`, so only this one key is read.
     entry |= getattr(record, "fields", {})
     if entry.pop("exc_info", None) and record.exc_info:
@@ -82,14 +82,17 @@ def build_formatter() -> logging.Formatter:
     )
 
 
-def configure_logging() -> None:
-    """Send all of the process's log records to standard error."""
+def configure_logging(level_name: str) -> None:
+    """Send all of the process's log records to standard error.
+
+    `level_name` applies to `INFO_LOGGER_NAMES`. Other libraries log data below WARNING.
+    """
     handler = logging.StreamHandler(sys.stderr)
     handler.setFormatter(build_formatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.captureWarnings(capture=True)
     for name in INFO_LOGGER_NAMES:
         logger = logging.getLogger(name)
-        logger.setLevel(logging.INFO)
+        logger.setLevel(level_name)
         logger.handlers.clear()
         logger.propagate = True

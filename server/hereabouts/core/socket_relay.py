@@ -41,10 +41,12 @@ class SocketRelay(PubSubManager):  # type: ignore[misc]
                 with self.redis.pubsub(ignore_subscribe_messages=True) as subscription:  # type: ignore[no-untyped-call]
                     subscription.subscribe(self.channel)
                     if has_missed_messages:
+                        has_missed_messages = False
                         self.server.start_background_task(self.disconnect_local_sockets)
                     for message in subscription.listen():
                         yield message["data"]
             except RedisError as error:
-                logger.warning("the socket subscription failed with %s", type(error).__name__)
+                if not has_missed_messages:
+                    logger.warning("the socket subscription failed with %s", type(error).__name__)
                 has_missed_messages = True
                 time.sleep(RESUBSCRIBE_DELAY_SEC)
