@@ -12,6 +12,13 @@ export async function verifySignInCode(
   return response.data;
 }
 
+export async function verifySocialCredential(
+  request: Schemas['SocialSignInRequest'],
+): Promise<Schemas['SignIn']> {
+  const response = await apiClient.post('/auth/social', request);
+  return response.data;
+}
+
 export async function revokeToken(): Promise<void> {
   await apiClient.delete('/auth/session');
 }

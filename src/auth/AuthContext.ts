@@ -6,6 +6,8 @@ export interface Auth {
   /** True when the server ended the last session, so that sign-in can say why it is shown. */
   isSessionExpired: boolean;
   startSession(session: Session): void;
+  /** Forgets the token and the user's data without a request, as after account deletion. */
+  endSession(): void;
   /** Revokes the token if the server is reachable, and forgets it in any case. */
   signOut(): void;
 }

@@ -62,6 +62,7 @@ export function AuthProvider({
       session,
       isSessionExpired,
       startSession: replaceSession,
+      endSession,
       signOut: () => {
         // Offline, the token stays valid until it expires, but no device holds it.
         revokeToken().catch(() => {});

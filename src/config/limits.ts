@@ -5,6 +5,7 @@ export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const BIO_MAX_LENGTH = 160;
 export const CAPTION_MAX_LENGTH = 200;
 export const COMMENT_MAX_LENGTH = 500;
+export const REPORT_NOTE_MAX_LENGTH = 500;
 export const SEARCH_MIN_LENGTH = 2;
 export const SEARCH_MAX_LENGTH = 100;
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -4,6 +4,7 @@ import {
   recordError,
 } from '@react-native-firebase/crashlytics';
 import type { CrashReportingService } from '../device/system';
+import { redactError } from '../utils/redaction';
 
 export function createCrashReporting(): CrashReportingService {
   // A build without the Firebase configuration file has no default app.
@@ -12,5 +13,9 @@ export function createCrashReporting(): CrashReportingService {
   }
   // This call also installs the handlers of uncaught errors and unhandled rejections.
   const crashlytics = getCrashlytics();
-  return { recordError: error => recordError(crashlytics, error) };
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    reportUncaughtError(redactError(error), isFatal),
+  );
+  return { recordError: error => recordError(crashlytics, redactError(error)) };
 }

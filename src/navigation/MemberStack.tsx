@@ -6,6 +6,10 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { FollowListScreen } from '../screens/profile/FollowListScreen';
 import { UserProfileScreen } from '../screens/profile/UserProfileScreen';
 import { UserSpotsScreen } from '../screens/profile/UserSpotsScreen';
+import { BlockedUsersScreen } from '../screens/safety/BlockedUsersScreen';
+import { ReportsScreen } from '../screens/safety/ReportsScreen';
+import { AccountDeletionScreen } from '../screens/settings/AccountDeletionScreen';
+import { DataExportScreen } from '../screens/settings/DataExportScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpotDetailScreen } from '../screens/spot/SpotDetailScreen';
 import { UploadQueueProvider } from '../uploads/UploadQueueProvider';
@@ -30,6 +34,13 @@ export function MemberStack(): ReactElement {
         <Stack.Screen name="FollowList" component={FollowListScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
+        <Stack.Screen name="DataExport" component={DataExportScreen} />
+        <Stack.Screen
+          name="AccountDeletion"
+          component={AccountDeletionScreen}
+        />
       </Stack.Navigator>
     </UploadQueueProvider>
   );

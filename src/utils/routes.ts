@@ -31,6 +31,10 @@ export type RootParams = {
   FollowList: { userId: string; kind: 'followers' | 'following' };
   EditProfile: undefined;
   Settings: undefined;
+  BlockedUsers: undefined;
+  Reports: undefined;
+  DataExport: undefined;
+  AccountDeletion: undefined;
 };
 
 /** The type argument of `useNavigation` for `push` and `popTo`. */

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { sendSignInCode, verifySignInCode } from '../../api/auth';
-import { describeError } from '../../api/errorMessages';
-import { isTransientError } from '../../api/errors';
+import { getApiErrorCode, isTransientError } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldMessage } from '../../components/FieldMessage';
@@ -15,6 +14,7 @@ import { useTheme } from '../../styles/useTheme';
 import { formatDuration } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
 import { CodeInput } from './components/CodeInput';
+import { SignInError } from './components/SignInError';
 import { useCompleteSignIn } from './hooks/useCompleteSignIn';
 import { useCountdown } from './hooks/useCountdown';
 
@@ -62,6 +62,9 @@ export function SignInCodeScreen({
 
   const error = verification.error ?? resending.error;
   const canRetry = isTransientError(verification.error);
+  const isCodeRefused = getApiErrorCode(verification.error)?.startsWith(
+    'code_',
+  );
 
   return (
     <Screen>
@@ -87,10 +90,10 @@ export function SignInCodeScreen({
         </View>
         <CodeInput
           code={code}
-          hasError={verification.isError && !canRetry}
+          hasError={isCodeRefused ?? false}
           onChange={updateCode}
         />
-        {error && <FieldMessage text={describeError(error)} />}
+        {error && <SignInError error={error} />}
         {resending.isSuccess && (
           <FieldMessage tone="success" text="We sent you a new code." />
         )}

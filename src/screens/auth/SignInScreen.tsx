@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAuth } from '../../auth/AuthContext';
 import { AppText } from '../../components/AppText';
@@ -8,18 +8,13 @@ import { Screen } from '../../components/Screen';
 import { useTheme } from '../../styles/useTheme';
 import { EmailForm } from './components/EmailForm';
 import { LegalLinks } from './components/LegalLinks';
-import darkHeader from './images/header-dark.jpg';
-import lightHeader from './images/header-light.jpg';
-
-const HEADER_ASPECT_RATIO = 1170 / 1260;
+import { SignInIllustration } from './components/SignInIllustration';
+import { SocialSignIn } from './components/SocialSignIn';
 
 export function SignInScreen(): ReactElement {
-  const { tw, colorScheme } = useTheme();
+  const { tw } = useTheme();
   const { isSessionExpired } = useAuth();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const imageHeight = Math.max(headerHeight, width / HEADER_ASPECT_RATIO);
 
   return (
     <Screen isFullBleed>
@@ -28,17 +23,7 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[tw`grow`, { paddingBottom: insets.bottom }]}
       >
-        {/* The header takes the height that the form leaves, so it gives way to the keyboard. */}
-        <View
-          aria-hidden
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-          style={[tw`grow overflow-hidden`, { minHeight: insets.top + 24 }]}
-        >
-          <Image
-            source={colorScheme === 'dark' ? darkHeader : lightHeader}
-            style={[tw`absolute bottom-0 w-full`, { height: imageHeight }]}
-          />
-        </View>
+        <SignInIllustration />
         <View style={tw`px-5 gap-4`}>
           <View style={tw`gap-1`}>
             <AppText
@@ -56,7 +41,8 @@ export function SignInScreen(): ReactElement {
             <FieldMessage text="You were signed out. Sign in again to continue." />
           )}
           <EmailForm />
-          <View style={tw`pt-1`}>
+          <SocialSignIn />
+          <View>
             <AppText
               variant="caption"
               color="foreground-muted"

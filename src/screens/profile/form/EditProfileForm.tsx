@@ -7,24 +7,44 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useUpdateProfile, type OwnUser } from '../../../api/me';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { FormLayout } from '../../../components/FormLayout';
+import { useToast } from '../../../components/Toast';
 import { formatDay } from '../../../utils/format';
 import { ProfileFields } from './ProfileFields';
 import { SaveProfileButton } from './SaveProfileButton';
 import { useProfileForm } from './useProfileForm';
 
+function omitUnchanged(
+  value: string | undefined,
+  initialValue: string,
+): string | undefined {
+  return value === initialValue ? undefined : value;
+}
+
 export function EditProfileForm({ user }: { user: OwnUser }): ReactElement {
-  const { handle, displayName, bio, photoUrl, handleLockedUntil } = user;
+  const { handleLockedUntil } = user;
+  const [{ handle, displayName, bio, photoUrl }] = useState(user);
+  const showToast = useToast();
   const navigation = useNavigation();
   const { mutateAsync: updateProfile } = useUpdateProfile();
   const profileForm = useProfileForm(
     { handle, displayName, bio, photoUrl },
-    updateProfile,
+    // `user` may be a cached copy, so an untouched field must not overwrite a newer value.
+    profile =>
+      updateProfile({
+        handle: omitUnchanged(profile.handle, handle),
+        displayName: omitUnchanged(profile.displayName, displayName),
+        bio: omitUnchanged(profile.bio, bio),
+        photoMediaId: profile.photoMediaId,
+      }),
   );
   const { form, saving } = profileForm;
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(form.formState.isDirty && !saving.isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
+    // A request that is under way cannot be discarded.
+    saving.isPending
+      ? showToast('Still saving your profile…')
+      : setBlockedAction(data.action),
   );
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { describeError } from '../../../api/errorMessages';
 import { ApiError } from '../../../api/errors';
 import { uploadMedia } from '../../../api/media';
@@ -31,14 +32,25 @@ export function useProfileForm(
   initialValues: ProfileValues,
   saveProfile: (profile: Profile) => Promise<unknown>,
 ): ProfileForm {
-  const { files } = useDevice();
+  const { crashReporting, files } = useDevice();
   const form = useForm({ defaultValues: initialValues, mode: 'onChange' });
+  const savedPhotoUrl = form.formState.defaultValues?.photoUrl;
+  const shownPhotoUrl = useWatch({ control: form.control, name: 'photoUrl' });
+
+  // A photo from the camera is a temporary file, which must not outlive its use in the form.
+  useEffect(() => {
+    if (shownPhotoUrl && shownPhotoUrl !== savedPhotoUrl) {
+      return () => {
+        files.remove(shownPhotoUrl).catch(crashReporting.recordError);
+      };
+    }
+  }, [crashReporting, files, savedPhotoUrl, shownPhotoUrl]);
 
   /** Resolves to undefined if the photo is unchanged, and to null if it was removed. */
   async function uploadChangedPhoto(
     photoUrl: string | null,
   ): Promise<Profile['photoMediaId']> {
-    if (photoUrl === form.formState.defaultValues?.photoUrl) {
+    if (photoUrl === savedPhotoUrl) {
       return undefined;
     }
     if (photoUrl === null) {

@@ -5,10 +5,12 @@ import {
   removeCommentFromCache,
   type Comment,
 } from '../../../api/comments';
+import { removeReportedComment } from '../../../api/reports';
 import { useUserId } from '../../../auth/AuthContext';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { MenuButton } from '../../../components/MenuButton';
 import type { MenuItem } from '../../../components/MenuSheet';
+import { useSafetyMenu } from '../../safety/hooks/useSafetyMenu';
 import { useSpotNavigation } from '../hooks/useSpotNavigation';
 
 interface CommentMenuProps {
@@ -24,6 +26,15 @@ export function CommentMenu({
   const viewerId = useUserId();
   const { openProfile } = useSpotNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const safetyMenu = useSafetyMenu({
+    subject: {
+      type: 'comment',
+      id: comment.id,
+      userId: comment.authorId,
+      userHandle: comment.authorHandle,
+    },
+    hideSubject: () => removeReportedComment(queryClient, comment),
+  });
 
   const items: MenuItem[] = [
     {
@@ -31,6 +42,7 @@ export function CommentMenu({
       label: 'View profile',
       onPress: () => openProfile(comment.authorId),
     },
+    ...safetyMenu.items,
   ];
   if (viewerId === comment.authorId || viewerId === spotAuthorId) {
     items.push({
@@ -55,6 +67,7 @@ export function CommentMenu({
         label={`Options for the comment by @${comment.authorHandle}`}
         items={items}
       />
+      {safetyMenu.modal}
       {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this comment?"

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { MenuButton } from '../../../components/MenuButton';
 import type { MenuItem } from '../../../components/MenuSheet';
 import { useToast } from '../../../components/Toast';
+import { useSafetyMenu } from '../../safety/hooks/useSafetyMenu';
 import { useSpotNavigation } from '../hooks/useSpotNavigation';
 
 interface SpotMenuProps {
@@ -20,6 +21,16 @@ export function SpotMenu({ spot, onRemoved }: SpotMenuProps): ReactElement {
   const { openProfile, showOnMap } = useSpotNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isOwnSpot = spot.authorId === useUserId();
+  const safetyMenu = useSafetyMenu({
+    subject: {
+      type: 'spot',
+      id: spot.id,
+      userId: spot.authorId,
+      userHandle: spot.authorHandle,
+    },
+    hideSubject: () => removeSpotFromCache(queryClient, spot.id),
+    onHidden: onRemoved,
+  });
 
   const items: MenuItem[] = [
     {
@@ -39,6 +50,7 @@ export function SpotMenu({ spot, onRemoved }: SpotMenuProps): ReactElement {
           label: 'View profile',
           onPress: () => openProfile(spot.authorId),
         },
+    ...safetyMenu.items,
   ];
 
   // Removing the spot unmounts this menu, so it waits until the dialog has closed.
@@ -54,6 +66,7 @@ export function SpotMenu({ spot, onRemoved }: SpotMenuProps): ReactElement {
   return (
     <>
       <MenuButton label="Spot options" items={items} />
+      {safetyMenu.modal}
       {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this spot?"

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { describeError } from '../../../api/errorMessages';
+import { isTransientError } from '../../../api/errors';
+import type { ReasonCode } from '../../../api/reports';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { Icon } from '../../../components/Icon';
+import { TextField } from '../../../components/TextField';
+import { Touchable } from '../../../components/Touchable';
+import { REPORT_NOTE_MAX_LENGTH } from '../../../config/limits';
+import { useTheme } from '../../../styles/useTheme';
+import { findLengthError } from '../../../utils/validation';
+import { REPORT_REASONS } from '../reportReasons';
+
+interface ReportFormProps {
+  reasonCode: ReasonCode;
+  note: string;
+  error: Error | null;
+  isSending: boolean;
+  onNoteChange(note: string): void;
+  onChangeReason(): void;
+  onSend(): void;
+}
+
+export function ReportForm({
+  reasonCode,
+  note,
+  error,
+  isSending,
+  onNoteChange,
+  onChangeReason,
+  onSend,
+}: ReportFormProps): ReactElement {
+  const { tw } = useTheme();
+  const { icon, label, description } = REPORT_REASONS[reasonCode];
+  const noteError = findLengthError(note, REPORT_NOTE_MAX_LENGTH);
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`gap-4 px-5 pt-1 pb-3`}
+      >
+        <Touchable
+          aria-label={`Change reason: ${label}`}
+          disabled={isSending}
+          onPress={onChangeReason}
+          style={tw`flex-row items-center gap-3.5 p-4 rounded-media bg-accent-surface`}
+        >
+          <Icon name={icon} color="accent-foreground" />
+          <View style={tw`flex-1`}>
+            <AppText weight="semibold">{label}</AppText>
+            <AppText variant="caption" color="foreground-muted">
+              {description}
+            </AppText>
+          </View>
+          <Icon name="pencil-outline" size={20} color="foreground-muted" />
+        </Touchable>
+        <TextField
+          label="Note"
+          isOptional
+          multiline
+          placeholder="Anything that helps us understand"
+          characterLimit={REPORT_NOTE_MAX_LENGTH}
+          value={note}
+          error={noteError}
+          message={{
+            tone: 'hint',
+            text: 'If someone is in danger right now, call your local emergency number.',
+          }}
+          style={tw`min-h-20`}
+          onChangeText={onNoteChange}
+        />
+      </ScrollView>
+      <View style={tw`gap-2 px-5 pt-1`}>
+        {error && <FieldMessage text={describeError(error)} />}
+        <Button
+          label={isTransientError(error) ? 'Retry' : 'Send report'}
+          disabled={Boolean(noteError)}
+          isLoading={isSending}
+          onPress={onSend}
+        />
+      </View>
+    </>
+  );
+}

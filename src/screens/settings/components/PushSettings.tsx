@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePushSetting } from '../../../api/account';
+import { describeError } from '../../../api/errorMessages';
+import { useOwnUser, type OwnUser } from '../../../api/me';
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import { Spinner } from '../../../components/Spinner';
+import { useToast } from '../../../components/Toast';
+import { usePermission } from '../../../hooks/usePermission';
+import { useTheme } from '../../../styles/useTheme';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+import { SwitchIndicator } from './SwitchIndicator';
+
+const TITLE = 'Notifications';
+const LABEL = 'Push notifications';
+
+/** The switch is the account's choice. The notices cover the phone's permission. */
+function PushSwitch({ user }: { user: OwnUser }): ReactElement {
+  const { tw } = useTheme();
+  const showToast = useToast();
+  const { status, requestPermission, openSettings } =
+    usePermission('notifications');
+  const { isEnabled, setIsEnabled } = usePushSetting(user, error =>
+    showToast(describeError(error)),
+  );
+
+  function togglePush(): void {
+    setIsEnabled(!isEnabled);
+    if (!isEnabled && status === 'requestable') {
+      requestPermission();
+    }
+  }
+
+  return (
+    <View style={tw`gap-2`}>
+      <SettingsGroup title={TITLE}>
+        <SettingsRow
+          role="switch"
+          aria-checked={isEnabled}
+          icon="bell-outline"
+          label={LABEL}
+          trailing={<SwitchIndicator isOn={isEnabled} />}
+          onPress={togglePush}
+        />
+      </SettingsGroup>
+      {isEnabled && status === 'denied' && (
+        <Notice
+          icon="bell-off-outline"
+          text="Your phone is blocking notifications from Hereabouts."
+          action={{ label: 'Open phone settings', onPress: openSettings }}
+        />
+      )}
+      {isEnabled && status === 'requestable' && (
+        <Notice
+          icon="bell-alert-outline"
+          text="Your phone needs your permission before it can show them."
+          action={{ label: 'Allow notifications', onPress: requestPermission }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function PushSettings(): ReactElement {
+  const { data: user, isFetching, refetch } = useOwnUser();
+  if (user) {
+    return <PushSwitch user={user} />;
+  }
+  return (
+    <SettingsGroup title={TITLE}>
+      <SettingsRow
+        aria-label={isFetching ? LABEL : `${LABEL} didn't load. Retry`}
+        icon="bell-outline"
+        label={LABEL}
+        disabled={isFetching}
+        trailing={
+          isFetching ? (
+            <Spinner />
+          ) : (
+            <AppText weight="semibold" color="accent-foreground">
+              Retry
+            </AppText>
+          )
+        }
+        onPress={() => refetch()}
+      />
+    </SettingsGroup>
+  );
+}
