@@ -5,6 +5,7 @@ import {
   updateCachedItems,
 } from './cacheUpdates';
 import { OWN_USER_KEY } from './me';
+import { addPin, removePin } from './pins';
 import {
   buildSpotKey,
   buildUserKey,
@@ -16,8 +17,6 @@ import type { Schemas } from './types';
 
 type Spot = Schemas['Spot'];
 
-const PIN_LISTS = { queryKey: ['pins'] };
-
 /** Shows the viewer's new live spot in their grid, in their count and on the map. */
 export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
   queryClient.setQueryData(buildSpotKey(spot.id), spot);
@@ -26,7 +25,7 @@ export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
     { queryKey: buildUserListKey(spot.authorId, 'spots') },
     spot,
   );
-  queryClient.invalidateQueries(PIN_LISTS);
+  addPin(queryClient, spot);
   queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
   queryClient.invalidateQueries({
     queryKey: buildUserKey(spot.authorId),
@@ -63,15 +62,11 @@ export function removeSpotFromCache(
   queryClient: QueryClient,
   spotId: string,
 ): void {
-  const isOtherSpot = ({ id }: { id: string }): boolean => id !== spotId;
   queryClient.setQueryData(buildSpotKey(spotId), null);
   updateCachedItems<Spot>(queryClient, SPOT_LISTS, spots =>
-    spots.filter(isOtherSpot),
+    spots.filter(spot => spot.id !== spotId),
   );
-  updateCachedData<Schemas['PinList']>(queryClient, PIN_LISTS, pinList => ({
-    ...pinList,
-    items: pinList.items.filter(isOtherSpot),
-  }));
+  removePin(queryClient, spotId);
   queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
   queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
 }

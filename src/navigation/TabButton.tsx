@@ -54,7 +54,8 @@ export function TabButton({
       aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
       aria-selected={isSelected}
       onPress={onPress}
-      style={tw`flex-1 items-center justify-center gap-0.5`}
+      // Reversed, so that the text reads in the order of the label: name, then count.
+      style={tw`flex-1 flex-col-reverse items-center justify-center gap-0.5`}
     >
       {name === 'Camera' ? (
         <View
@@ -64,13 +65,6 @@ export function TabButton({
         </View>
       ) : (
         <>
-          <View>
-            <Icon
-              name={TAB_ICONS[name][isSelected ? 'selected' : 'resting']}
-              color={color}
-            />
-            {badgeCount > 0 && <Badge count={badgeCount} />}
-          </View>
           {/* The longest label is wider than a fifth of a 320 pt screen. */}
           <AppText
             variant="label"
@@ -81,6 +75,13 @@ export function TabButton({
           >
             {name}
           </AppText>
+          <View>
+            <Icon
+              name={TAB_ICONS[name][isSelected ? 'selected' : 'resting']}
+              color={color}
+            />
+            {badgeCount > 0 && <Badge count={badgeCount} />}
+          </View>
         </>
       )}
     </Touchable>

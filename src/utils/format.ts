@@ -25,6 +25,11 @@ export function formatCount(count: number): string {
   return `${Math.floor((count * 10) / divisor) / 10}${suffix}`;
 }
 
+/** "1 like", "1.2M likes". */
+export function formatCompactQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function formatDay(date: Date): string {
   return format(date, 'd MMM yyyy');
 }
@@ -61,11 +66,11 @@ export function formatDuration(seconds: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${remainder}`;
 }
 
-/** "±6 m", "±1.2 km". */
+/** "±6 m", "±1.2 km", with a non-breaking space. */
 export function formatAccuracy(accuracyM: number): string {
   return accuracyM < 1000
-    ? `±${Math.ceil(accuracyM)} m`
-    : `±${(accuracyM / 1000).toFixed(1)} km`;
+    ? `±${Math.ceil(accuracyM)}\u00A0m`
+    : `±${(accuracyM / 1000).toFixed(1)}\u00A0km`;
 }
 
 /** "41.92110° N, 87.63395° W". */

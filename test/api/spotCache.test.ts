@@ -37,7 +37,7 @@ test('a spot that is posted twice is first in the grid, once', () => {
 });
 
 test('a removed spot leaves the feed, the grid and the pins', () => {
-  const pinsKey = ['pins', { geohashes: 'dp3' }];
+  const pinsKey = ['pins', 'last', false];
   queryClient.setQueryData(['feed'], buildPages([OTHER_SPOT], [SPOT]));
   queryClient.setQueryData(GRID_KEY, buildPages([SPOT]));
   queryClient.setQueryData(pinsKey, { items: [SPOT], isCapped: false });

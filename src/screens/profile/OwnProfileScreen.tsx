@@ -72,12 +72,18 @@ export function OwnProfileScreen(): ReactElement {
     onScroll: event =>
       setIsHeaderScrolledAway(event.nativeEvent.contentOffset.y > headerHeight),
     ListHeaderComponent: (
-      <View
-        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-      >
-        {user ? <ProfileHeader user={user} /> : <ProfileHeaderSkeleton />}
-        <View style={tw`px-5 pb-4`}>{sectionControl}</View>
-      </View>
+      <>
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          {user ? <ProfileHeader user={user} /> : <ProfileHeaderSkeleton />}
+        </View>
+        <View
+          style={tw.style('px-5 pb-4', isHeaderScrolledAway && 'opacity-0')}
+        >
+          {sectionControl}
+        </View>
+      </>
     ),
   };
 
@@ -94,6 +100,7 @@ export function OwnProfileScreen(): ReactElement {
 
   return (
     <Screen>
+      {/* The section control replaces the title once it would scroll out of view. */}
       <View style={tw`justify-center min-h-14 px-5`}>
         {isHeaderScrolledAway ? (
           sectionControl

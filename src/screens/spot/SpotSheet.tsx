@@ -4,7 +4,7 @@ import { Sheet, type SheetHandle } from '../../components/Sheet';
 import { LeaveSpotContext } from './hooks/useSpotNavigation';
 import { SpotView } from './SpotView';
 
-const SHEET_HEIGHT = 700;
+const SHEET_HEIGHT = 686;
 
 interface SpotSheetProps {
   spotId: string;

@@ -57,12 +57,12 @@ test('a read row stays highlighted until the user leaves', async () => {
   await renderNotifications();
   await scrollIntoView(LIKE, COMMENT);
   await screen.findByRole('tab', { name: 'Notifications' });
-  expect(await findButton(/^New: @birdlines liked/)).toBeVisible();
+  expect(screen.getAllByLabelText('New')).toHaveLength(2);
 
   await openTab('Search');
   await openTab('Notifications');
 
-  expect(screen.queryByLabelText(/^New:/)).toBeNull();
+  expect(screen.queryByLabelText('New')).toBeNull();
 });
 
 test('rows that failed to be marked are sent again on the next visit', async () => {

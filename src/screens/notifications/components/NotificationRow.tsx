@@ -44,14 +44,21 @@ export const NotificationRow = memo(function Row({
 
   return (
     <Touchable
-      aria-label={`${isHighlighted ? 'New: ' : ''}@${actorHandle} ${action} ${formatAge(createdAt, 'long')}`}
       onPress={() => onPress(notification.spotId)}
       style={tw.style(
         'flex-row items-center gap-3 px-5 py-2.5',
         isHighlighted && 'bg-accent-surface',
       )}
     >
-      <View>
+      {isHighlighted && (
+        <View
+          role="img"
+          aria-label="New"
+          style={tw`absolute left-2 w-1.5 h-1.5 rounded-full bg-accent-foreground`}
+        />
+      )}
+      {/* The ring outlines an avatar of initials, which has the colour of an unread row. */}
+      <View style={tw`-m-0.5 p-0.5 rounded-full bg-surface`}>
         <Avatar
           photoUrl={notification.actorPhotoUrl}
           name={notification.actorDisplayName}
@@ -59,7 +66,7 @@ export const NotificationRow = memo(function Row({
         />
         <View
           style={tw.style(
-            'absolute -right-1.5 -bottom-1.5 w-6 h-6 items-center justify-center rounded-full border-2',
+            'absolute -right-1 -bottom-1 w-6 h-6 items-center justify-center rounded-full border-2',
             isHighlighted ? 'border-accent-surface' : 'border-surface',
             badge.classes,
           )}

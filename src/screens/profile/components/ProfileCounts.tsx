@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useFollow } from '../../../hooks/useFollow';
 import { useTheme } from '../../../styles/useTheme';
-import { formatCount, formatQuantity } from '../../../utils/format';
+import { formatCount } from '../../../utils/format';
 import type { RootNavigation } from '../../../utils/routes';
 
 export function ProfileCounts({ user }: { user: User }): ReactElement {
@@ -17,22 +17,19 @@ export function ProfileCounts({ user }: { user: User }): ReactElement {
 
   const entries = [
     {
-      label: 'Spots',
+      label: user.spotCount === 1 ? 'Spot' : 'Spots',
       count: user.spotCount,
-      description: formatQuantity(user.spotCount, 'spot'),
       onPress: () => navigation.push('UserSpots', { userId }),
     },
     {
-      label: 'Followers',
+      label: followerCount === 1 ? 'Follower' : 'Followers',
       count: followerCount,
-      description: formatQuantity(followerCount, 'follower'),
       onPress: () =>
         navigation.push('FollowList', { userId, kind: 'followers' }),
     },
     {
       label: 'Following',
       count: user.followingCount,
-      description: `${user.followingCount.toLocaleString('en-US')} following`,
       onPress: () =>
         navigation.push('FollowList', { userId, kind: 'following' }),
     },
@@ -40,10 +37,10 @@ export function ProfileCounts({ user }: { user: User }): ReactElement {
 
   return (
     <View style={tw`flex-1 flex-row flex-wrap justify-around`}>
-      {entries.map(({ label, count, description, onPress }) => (
+      {entries.map(({ label, count, onPress }) => (
         <Touchable
           key={label}
-          aria-label={description}
+          aria-label={`${formatCount(count)} ${label.toLowerCase()}`}
           onPress={onPress}
           style={tw`min-w-11 items-center px-1 py-1.5`}
         >

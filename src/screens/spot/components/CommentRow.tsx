@@ -23,15 +23,16 @@ export const CommentRow = memo(function Row({
   return (
     <View style={tw`flex-row items-start px-2.5 py-1`}>
       <Touchable
-        aria-label={`Profile of @${comment.authorHandle}`}
         onPress={() => openProfile(comment.authorId)}
         style={tw`w-11 h-11 items-center justify-center`}
       >
-        <Avatar
-          photoUrl={comment.authorPhotoUrl}
-          name={comment.authorDisplayName}
-          size={32}
-        />
+        <View role="img" aria-label={`Profile of @${comment.authorHandle}`}>
+          <Avatar
+            photoUrl={comment.authorPhotoUrl}
+            name={comment.authorDisplayName}
+            size={32}
+          />
+        </View>
       </Touchable>
       <View accessible style={tw`flex-1 pl-1 pt-0.5`}>
         <AppText variant="caption" color="foreground-muted">

@@ -6,11 +6,12 @@ import type { Spot } from '../../../api/spotDetail';
 import { useToast } from '../../../components/Toast';
 import { useDevice } from '../../../device/DeviceContext';
 import { useTheme } from '../../../styles/useTheme';
-import { formatCount, formatQuantity } from '../../../utils/format';
+import { formatCompactQuantity, formatCount } from '../../../utils/format';
 import { ActionPill } from './ActionPill';
 
-/** Below this window width, Share is an icon only, so that the row stays on one line. */
+/** In a narrower window or beside longer counts, Share is an icon only, so that the row does not wrap. */
 const SHARE_LABEL_MIN_WIDTH = 375;
+const SHARE_LABEL_MAX_COUNT_LENGTH = 6;
 
 interface SpotActionsProps {
   spot: Spot;
@@ -29,6 +30,10 @@ export function SpotActions({
     useReaction(spot, error => showToast(describeError(error)));
   const isLiked = viewerReaction === 'like';
   const isDisliked = viewerReaction === 'dislike';
+  const counts = [likeCount, dislikeCount, spot.commentCount];
+  const hasShareLabel =
+    width >= SHARE_LABEL_MIN_WIDTH &&
+    counts.join('').length <= SHARE_LABEL_MAX_COUNT_LENGTH;
 
   function shareSpot(): void {
     share
@@ -39,21 +44,21 @@ export function SpotActions({
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       <ActionPill
-        aria-label={`${isLiked ? 'Remove like' : 'Like'}, ${formatQuantity(likeCount, 'like')}`}
+        aria-label={`${isLiked ? 'Remove like' : 'Like'}, ${formatCompactQuantity(likeCount, 'like')}`}
         icon={isLiked ? 'thumb-up' : 'thumb-up-outline'}
         text={formatCount(likeCount)}
         isActive={isLiked}
         onPress={() => toggleReaction('like')}
       />
       <ActionPill
-        aria-label={`${isDisliked ? 'Remove dislike' : 'Dislike'}, ${formatQuantity(dislikeCount, 'dislike')}`}
+        aria-label={`${isDisliked ? 'Remove dislike' : 'Dislike'}, ${formatCompactQuantity(dislikeCount, 'dislike')}`}
         icon={isDisliked ? 'thumb-down' : 'thumb-down-outline'}
         text={formatCount(dislikeCount)}
         isActive={isDisliked}
         onPress={() => toggleReaction('dislike')}
       />
       <ActionPill
-        aria-label={`Comment, ${formatQuantity(spot.commentCount, 'comment')}`}
+        aria-label={`Comment, ${formatCompactQuantity(spot.commentCount, 'comment')}`}
         icon="comment-outline"
         text={formatCount(spot.commentCount)}
         onPress={() => onCommentsPress()}
@@ -61,7 +66,7 @@ export function SpotActions({
       <ActionPill
         aria-label="Share"
         icon="share-variant-outline"
-        text={width >= SHARE_LABEL_MIN_WIDTH ? 'Share' : undefined}
+        text={hasShareLabel ? 'Share' : undefined}
         onPress={shareSpot}
         style={tw`ml-auto`}
       />
