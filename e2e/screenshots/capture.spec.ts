@@ -32,6 +32,9 @@ test('camera', async ({ page, phone, saveScreenshot }) => {
   await saveScreenshot('camera-recording');
   await page.mouse.up();
   await getButton(page, 'Retake').waitFor({ timeout: 90_000 });
+  await expect(
+    page.getByLabel('Loading').filter({ visible: true }),
+  ).toHaveCount(0);
   await saveScreenshot('preview-video');
 });
 

@@ -11,6 +11,10 @@ const FAILING_IMPACTS = ['serious', 'critical'];
 /** Rules about browser behaviour that React Native for Web produces and a phone does not have. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-dialog-name'];
 
+/** React Native for Web removes the role, but not `aria-modal`, of a modal that another one covers. */
+const COVERED_MODAL_VIOLATION =
+  /^aria-allowed-attr: .*\s+ARIA attribute is not allowed: aria-modal="true" </;
+
 async function waitUntilDrawn(page: Page): Promise<void> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.waitForFunction(
@@ -36,7 +40,8 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact ?? ''))
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-    );
+    )
+    .filter(violation => !COVERED_MODAL_VIOLATION.test(violation));
 }
 
 /** Writes screenshots/<fileName>.png. A serious accessibility violation fails the test at its end. */

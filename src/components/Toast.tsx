@@ -15,6 +15,9 @@ import { StatusPill } from './StatusPill';
 
 const TOAST_DURATION_MS = 4000;
 
+/** Keeps a toast below a screen's header and the map's filter bar. */
+const HEADER_CLEARANCE = 68;
+
 interface ToastState {
   text: string | undefined;
   activeHostId: string | undefined;
@@ -81,7 +84,7 @@ export function ToastHost({ top }: { top?: number }): ReactElement | null {
   return (
     <View
       style={tw.style('absolute left-4 right-4 pointer-events-none', {
-        top: top ?? insets.top + 8,
+        top: top ?? insets.top + HEADER_CLEARANCE,
       })}
     >
       <StatusPill text={text} />

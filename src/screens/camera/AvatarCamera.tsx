@@ -20,7 +20,7 @@ interface AvatarCameraProps {
   onClosed(photoUri: string | null): void;
 }
 
-/** The centre of the picture, which a square avatar shows. */
+/** An avatar is cropped around the centre of the picture, so the face belongs there. */
 function AvatarGuide(): ReactElement {
   return (
     <View

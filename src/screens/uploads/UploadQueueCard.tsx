@@ -23,7 +23,7 @@ export function UploadQueueCard(): ReactElement {
         <Touchable
           accessibilityHint="Opens your uploads."
           onPress={() => setIsListOpen(true)}
-          style={tw`self-stretch flex-row items-center gap-3 p-2.5 rounded-media bg-surface floating`}
+          style={tw`self-stretch flex-row items-center gap-3 p-2.5 rounded-media map-control`}
         >
           <UploadThumbnail upload={summary.upload} />
           <View style={tw`flex-1`}>

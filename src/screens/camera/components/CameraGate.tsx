@@ -51,7 +51,7 @@ export function CameraGate({
         <EmptyState
           icon="camera-off-outline"
           title="No camera found"
-          description="Hereabouts only uses pictures taken in the app. You can still explore the map on this device."
+          description="Pictures have to be taken in the app. You can still explore the map."
           action={{ label: 'Check again', onPress: facingsQuery.refetch }}
         />
       );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { usePermission } from '../../../hooks/usePermission';
@@ -7,10 +7,14 @@ import { markIntroductionSeen } from '../../../store/cameraSetup';
 import { useAppDispatch } from '../../../store/hooks';
 import { useTheme } from '../../../styles/useTheme';
 import { InfoRow } from './InfoRow';
+import { PinIllustration } from './PinIllustration';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 export function CameraIntroduction(): ReactElement {
   const { tw } = useTheme();
   const { requestPermission } = usePermission('camera');
+  const { height } = useWindowDimensions();
   const dispatch = useAppDispatch();
 
   function continueToCamera(): void {
@@ -21,12 +25,13 @@ export function CameraIntroduction(): ReactElement {
   return (
     <View style={tw`grow gap-5 px-5`}>
       <View style={tw`grow justify-center gap-5`}>
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <PinIllustration />}
         <View style={tw`gap-2`}>
           <AppText role="heading" variant="title">
             Pin what you see
           </AppText>
           <AppText color="foreground-muted">
-            Here's what Hereabouts asks for, and why.
+            What we'll ask for, and why.
           </AppText>
         </View>
         <InfoRow

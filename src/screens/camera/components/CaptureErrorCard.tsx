@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import type { DeviceErrorCode } from '../../../device/errors';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -38,13 +38,16 @@ export function CaptureErrorCard({
   const message = MESSAGES[code] ?? DEFAULT_MESSAGE;
   useAnnouncement(`${message.title}. ${message.description}`);
   return (
-    <View style={tw`self-stretch py-3 pl-3 pr-1 rounded-media bg-surface`}>
+    <ScrollView
+      style={tw`self-stretch grow-0 rounded-media bg-surface`}
+      contentContainerStyle={tw`py-3 pl-3 pr-1`}
+    >
       <InfoRow
         {...message}
         trailing={
           <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
         }
       />
-    </View>
+    </ScrollView>
   );
 }

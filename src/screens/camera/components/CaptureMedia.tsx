@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { Spinner } from '../../../components/Spinner';
 import { useDevice } from '../../../device/DeviceContext';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTheme } from '../../../styles/useTheme';
@@ -24,6 +26,11 @@ export function CaptureMedia({
   const { VideoPlayer } = useDevice();
   const isActive = useIsScreenActive();
   const [isMuted, setIsMuted] = useState(true);
+  const [loadStatus, setLoadStatus] = useState<'failed' | 'loaded' | 'loading'>(
+    'loading',
+  );
+  const markLoaded = (): void => setLoadStatus('loaded');
+  const markFailed = (): void => setLoadStatus('failed');
 
   return (
     <View style={tw`grow shrink-0 pb-2`}>
@@ -34,14 +41,32 @@ export function CaptureMedia({
         style={tw`absolute top-0 left-0 right-0 -bottom-7 bg-black`}
       >
         {mediaType === 'photo' ? (
-          <Image source={{ uri }} resizeMode="cover" style={tw`flex-1`} />
+          <Image
+            source={{ uri }}
+            resizeMode="cover"
+            onLoad={markLoaded}
+            onError={markFailed}
+            style={tw`flex-1`}
+          />
         ) : (
           <VideoPlayer
             uri={uri}
             isPaused={!isActive}
             isMuted={isMuted}
             resizeMode="cover"
+            onReady={markLoaded}
+            onError={markFailed}
           />
+        )}
+      </View>
+      <View
+        style={tw`absolute inset-0 items-center justify-center px-8 pointer-events-none`}
+      >
+        {loadStatus === 'loading' && <Spinner color="white" />}
+        {loadStatus === 'failed' && (
+          <AppText color="white" style={tw`text-center`}>
+            This {mediaType} can't be shown. It may be safer to retake it.
+          </AppText>
         )}
       </View>
       <EdgeGradient edge="top" height={insets.top + 60} />

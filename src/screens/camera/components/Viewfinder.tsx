@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/EmptyState';
@@ -113,17 +113,17 @@ export function Viewfinder({
       />
 
       {session.status === 'failed' && !shutter.isBusy ? (
-        <View style={tw`mx-4 my-auto rounded-sheet bg-surface`}>
+        <ScrollView style={tw`grow-0 mx-4 my-auto rounded-sheet bg-surface`}>
           <EmptyState
             icon="camera-off-outline"
             title="The camera isn't available"
             description="Another app may be using it."
             action={{ label: 'Try again', onPress: session.restartCamera }}
           />
-        </View>
+        </ScrollView>
       ) : (
         <View
-          style={tw.style('items-center gap-3 px-4', {
+          style={tw.style('shrink items-center gap-3 px-4', {
             marginBottom: insets.bottom + 20,
           })}
         >
