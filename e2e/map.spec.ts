@@ -119,6 +119,29 @@ test('a tap lists all 20 spots at one coordinate', async ({ page, phone }) => {
   );
 });
 
+test('a spot that is deleted from the list leaves the list and the map at once', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  await ana.postSpot({ lat: 41.91 });
+  await ana.postSpot({ lat: 41.922 });
+  await phone.launch({ member: ana });
+  await phone.moveMap(CITY_CAMERA);
+  await getButton(page, '2 spots here').click();
+  const cells = page.getByTestId('spot-grid').getByRole('button');
+  await cells.first().click();
+  // No reload answers from here on.
+  await page.route('**/spots?*', () => {});
+
+  await getButton(page, 'Spot options').click();
+  await page.getByText('Delete spot').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(cells).toHaveCount(1);
+  await expect(getPins(page)).toHaveCount(1);
+});
+
 test('the last pins stay on the map after a restart in airplane mode', async ({
   page,
   phone,
