@@ -13,10 +13,13 @@ from hereabouts.media.models import build_thumb_url
 HANDLE_PATTERN = r"^[a-z0-9_.]{3,20}$"
 HANDLE_CHANGE_INTERVAL = timedelta(days=30)
 
+# Letters with a stroke or without a dot, and the curly apostrophe, have no Unicode decomposition.
+UNDECOMPOSED_FORMS = str.maketrans("øłđħ\u0131\u2019", "oldhi'")
+
 
 def fold_search_text(text: str) -> str:
     """Remove case and accents, so that "José" and "jose" compare equal."""
-    decomposed = unicodedata.normalize("NFKD", text).casefold()
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(UNDECOMPOSED_FORMS)
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 

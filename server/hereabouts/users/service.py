@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from hereabouts.auth.models import Account
+from hereabouts.auth.accounts import lock_active_account
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError
 from hereabouts.media.attachments import attach_media, remove_media
 from hereabouts.media.models import MediaType
 from hereabouts.users.handles import change_handle, reserve_handle
+from hereabouts.users.locks import require_active_viewer
 from hereabouts.users.models import User
 from hereabouts.users.schemas import ProfileSetupRequest, ProfileUpdateRequest
 
@@ -19,7 +20,7 @@ def get_own_user(viewer_id: UUID) -> User:
 
 def create_profile(account_id: UUID, request: ProfileSetupRequest) -> User:
     # The lock serialises concurrent setups of one account.
-    db.session.get_one(Account, account_id, with_for_update={"key_share": True})
+    lock_active_account(account_id)
     if db.session.get(User, account_id) is not None:
         raise ApiError(409, "profile_exists", "the account already has a profile")
 
@@ -38,7 +39,9 @@ def create_profile(account_id: UUID, request: ProfileSetupRequest) -> User:
 
 
 def update_profile(viewer_id: UUID, request: ProfileUpdateRequest) -> User:
-    user = db.session.get_one(User, viewer_id, with_for_update={"key_share": True})
+    user = require_active_viewer(
+        db.session.get(User, viewer_id, with_for_update={"key_share": True})
+    )
     if request.handle is not None and request.handle != user.handle:
         change_handle(user, request.handle)
     if request.display_name is not None:

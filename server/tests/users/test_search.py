@@ -43,6 +43,9 @@ def test_special_characters_are_literal(ana, create_member, name):
         ("Jose", "JOSÉ"),
         ("José", "jose\u0301"),
         ("Straße", "strass"),
+        ("Søren", "soren"),
+        ("Łukasz", "lukasz"),
+        ("O'Brien", "o\u2019b"),
         ("山田 花子", "山田"),
     ],
 )
