@@ -26,7 +26,7 @@ function Badge({ count }: { count: number }): ReactElement {
   const { tw } = useTheme();
   return (
     <View
-      style={tw`absolute -top-1.5 left-3.5 min-w-5 h-5 px-1 items-center justify-center rounded-full border-2 border-surface bg-badge`}
+      style={tw`absolute top-1 left-1/2 ml-0.5 min-w-5 h-5 px-1 items-center justify-center rounded-full border-2 border-surface bg-badge`}
     >
       <AppText
         variant="label"
@@ -75,13 +75,11 @@ export function TabButton({
           >
             {name}
           </AppText>
-          <View>
-            <Icon
-              name={TAB_ICONS[name][isSelected ? 'selected' : 'resting']}
-              color={color}
-            />
-            {badgeCount > 0 && <Badge count={badgeCount} />}
-          </View>
+          {badgeCount > 0 && <Badge count={badgeCount} />}
+          <Icon
+            name={TAB_ICONS[name][isSelected ? 'selected' : 'resting']}
+            color={color}
+          />
         </>
       )}
     </Touchable>
