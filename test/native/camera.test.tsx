@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import * as VisionCamera from 'react-native-vision-camera';
 import { camera } from '../../src/native/camera/camera';
@@ -54,11 +54,12 @@ function renderRunningCamera(overrides = {}) {
 }
 
 async function startRecording(overrides = {}) {
-  const { ref } = renderRunningCamera(overrides);
+  const { ref, setProps } = renderRunningCamera(overrides);
   const recording = await act(() => ref.current.startRecording(14.8));
   const [onFinish, onError] = recorder.startRecording.mock.lastCall;
   return {
     recording,
+    setProps,
     finishRecording: () => act(async () => onFinish('/tmp/clip.mp4')),
     failRecording: () => act(async () => onError(new Error('ERROR_UNKNOWN'))),
   };
@@ -100,6 +101,21 @@ describe('session', () => {
     controller = createController(false);
     setProps({ facing: 'front' });
     expect(onReady.mock.lastCall[0].hasFlash).toBe(false);
+  });
+
+  test('is removed while the view is inactive', () => {
+    renderRunningCamera().setProps({ isActive: false });
+    expect(screen.toJSON()).toBeNull();
+  });
+
+  test('is ready again when a new session starts after a reactivation', () => {
+    const { onReady, setProps } = renderRunningCamera();
+    setProps({ isActive: false });
+    setProps({ isActive: true });
+    expect(onReady).toHaveBeenCalledTimes(1);
+
+    emitSessionEvent('onStarted');
+    expect(onReady).toHaveBeenCalledTimes(2);
   });
 
   test('does not report a superseded zoom request as an error', async () => {
@@ -180,6 +196,22 @@ describe('recording', () => {
     await expect(recording.result).rejects.toMatchObject({
       code: 'recording_interrupted',
     });
+  });
+
+  test('stops when the view becomes inactive', async () => {
+    const { setProps } = await startRecording();
+    setProps({ isActive: false });
+    expect(recorder.stopRecording).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps an inactive session running until its file is written', async () => {
+    const { finishRecording, setProps } = await startRecording();
+    setProps({ isActive: false });
+    expect(screen.toJSON()).not.toBeNull();
+    expect(VisionCamera.useCamera.mock.lastCall[0].isActive).toBe(true);
+
+    await finishRecording();
+    expect(screen.toJSON()).toBeNull();
   });
 
   test('lights the torch only while it runs', async () => {

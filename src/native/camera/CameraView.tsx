@@ -1,124 +1,33 @@
-import {
-  type ReactElement,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useState,
-} from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  type CameraController,
-  CommonResolutions,
-  NativePreviewView,
-  useCamera,
-  usePhotoOutput,
-  usePreviewOutput,
-  useVideoOutput,
-} from 'react-native-vision-camera';
-import type { CameraViewProps } from '../../device/camera';
-import { toDeviceError } from '../deviceErrors';
-import { capturePhoto, recordVideo } from './capture';
-
-/** iPhones report a digital zoom of over 100. */
-const MAX_USABLE_ZOOM = 10;
+import { type ReactElement, useEffect, useState } from 'react';
+import type { CameraViewProps, Recording } from '../../device/camera';
+import { CameraSession } from './CameraSession';
 
 /**
- * Android rejects a zoom or torch request that a newer request or a closing session supersedes.
- * The library's `zoom` and `torchMode` props would report that as a camera error.
+ * An inactive view has no session. On Android, configuring any session unbinds all
+ * others for good, and on both platforms a stopped session keeps reading the accelerometer.
  */
-function ignoreSupersededRequest(): void {}
+export function CameraView(props: CameraViewProps): ReactElement | null {
+  const { isActive } = props;
+  const [recording, setRecording] = useState<Recording | null>(null);
 
-export function CameraView({
-  ref,
-  isActive,
-  facing,
-  isFlashEnabled,
-  isAudioEnabled,
-  zoom,
-  onReady,
-  onError,
-}: CameraViewProps): ReactElement {
-  const [isRunning, setIsRunning] = useState(false);
-  const [isInterrupted, setIsInterrupted] = useState(false);
-  const [isRecording, setIsRecording] = useState(false);
+  function trackRecording(startedRecording: Recording): void {
+    const markEnded = () => setRecording(null);
+    setRecording(startedRecording);
+    startedRecording.result.then(markEnded, markEnded);
+  }
 
-  const previewOutput = usePreviewOutput();
-  const photoOutput = usePhotoOutput({
-    containerFormat: 'jpeg',
-    targetResolution: CommonResolutions.QHD_4_3,
-  });
-  const videoOutput = useVideoOutput({
-    enableAudio: isAudioEnabled,
-    fileType: 'mp4',
-    targetResolution: CommonResolutions.FHD_16_9,
-  });
-
-  const controller = useCamera({
-    isActive,
-    device: facing,
-    outputs: [previewOutput, photoOutput, videoOutput],
-    allowBackgroundAudioPlayback: true,
-    onStarted: () => {
-      setIsRunning(true);
-      setIsInterrupted(false);
-    },
-    onStopped: () => setIsRunning(false),
-    onInterruptionStarted: reason => {
-      setIsInterrupted(true);
-      if (reason !== 'video-device-not-available-in-background') {
-        onError(toDeviceError(`Interrupted: ${reason}`, 'camera_unavailable'));
-      }
-    },
-    onInterruptionEnded: () => setIsInterrupted(false),
-    onError: error => onError(toDeviceError(error, 'camera_unavailable')),
-  });
-  // A flip replaces the controller, and on iOS does not restart the session.
-  const readyController =
-    isActive && isRunning && !isInterrupted ? controller : undefined;
-
-  const reportReady = useEffectEvent(
-    ({ device, minZoom, maxZoom }: CameraController) =>
-      onReady({
-        hasFlash: device.hasFlash,
-        minZoom,
-        maxZoom: Math.min(maxZoom, MAX_USABLE_ZOOM),
-      }),
-  );
   useEffect(() => {
-    if (readyController) {
-      reportReady(readyController);
+    if (!isActive) {
+      recording?.stop();
     }
-  }, [readyController]);
+  }, [isActive, recording]);
 
-  useEffect(() => {
-    readyController?.setZoom(zoom).catch(ignoreSupersededRequest);
-  }, [readyController, zoom]);
-
-  const isTorchOn = isRecording && isFlashEnabled;
-  useEffect(() => {
-    if (readyController?.device.hasTorch) {
-      readyController
-        .setTorchMode(isTorchOn ? 'on' : 'off')
-        .catch(ignoreSupersededRequest);
-    }
-  }, [readyController, isTorchOn]);
-
-  useImperativeHandle(ref, () => ({
-    takePhoto: () => capturePhoto(photoOutput, isFlashEnabled),
-    async startRecording(maxDurationSec) {
-      const recording = await recordVideo(videoOutput, maxDurationSec);
-      const markEnded = () => setIsRecording(false);
-      setIsRecording(true);
-      recording.result.then(markEnded, markEnded);
-      return recording;
-    },
-  }));
-
-  return (
-    <NativePreviewView
-      previewOutput={previewOutput}
-      resizeMode="cover"
-      style={StyleSheet.absoluteFill}
+  // The recording ends before the session does: the library discards a clip that iOS ends with an error.
+  return isActive || recording ? (
+    <CameraSession
+      {...props}
+      isRecording={recording !== null}
+      onRecordingStart={trackRecording}
     />
-  );
+  ) : null;
 }
