@@ -108,6 +108,8 @@ export function PagedList<Item extends { id: string }>({
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        // Android dismisses a row's modal when it detaches the row, such as under the keyboard.
+        removeClippedSubviews={false}
         onEndReached={loadNextPage}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={<NextPageFooter query={query} />}
