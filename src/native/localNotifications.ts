@@ -11,6 +11,8 @@ const ANDROID_CHANNEL = {
   id: 'activity',
   name: 'Likes and comments',
   importance: AndroidImportance.HIGH,
+  // notifee's default is silence, and a channel's sound cannot be changed later.
+  sound: 'default',
 };
 
 /** notifee parses the title and the body as HTML on Android only. */
@@ -41,6 +43,7 @@ async function displayNotification({
       channelId: ANDROID_CHANNEL.id,
       // Android 7 has no channels.
       importance: ANDROID_CHANNEL.importance,
+      sound: ANDROID_CHANNEL.sound,
       smallIcon: 'ic_notification',
       color: THEMES.light.colors.photo,
       // Without a press action, a tap does not open the app.

@@ -36,6 +36,11 @@ test('a notification uses the channel that was created', async () => {
   expect(android.channelId).toBe(notifee.createChannel.mock.lastCall[0].id);
 });
 
+test('the Android channel plays the default sound', async () => {
+  await displayOnPlatform('android');
+  expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
+});
+
 test('a tap opens the app with the URL', async () => {
   expect(await displayOnPlatform('android')).toMatchObject({
     data: { url: 'hereabouts://s/abc' },
