@@ -61,9 +61,9 @@ def build_message(record: logging.LogRecord, formatted_message: str) -> str:
 
 def add_record_content(_logger: object, _method_name: str, entry: EventDict) -> EventDict:
     record: logging.LogRecord = entry["_record"]
-    entry |= {"event": build_message(record, entry["event"]), "pid": record.process}
+    entry.update(event=build_message(record, entry["event"]), pid=record.process)
     # Libraries attach raw values through `extra`, so only this one key is read.
-    entry |= getattr(record, "fields", {})
+    entry.update(getattr(record, "fields", {}))
     if entry.pop("exc_info", None) and record.exc_info:
         entry["exceptions"] = list(map(describe_exception, iterate_causes(record.exc_info[1])))
     return entry

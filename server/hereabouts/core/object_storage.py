@@ -25,7 +25,7 @@ CLIENT_CONFIG = Config(
     request_checksum_calculation="when_required",
     response_checksum_validation="when_required",
     # The mode `auto`, which the environment can select, queries a cloud's metadata service.
-    defaults_mode="legacy",
+    defaults_mode="legacy",  # type: ignore[arg-type]
 )
 TRANSFER_CONFIG = TransferConfig(use_threads=False)
 CHUNK_BYTES = 256 * 1024

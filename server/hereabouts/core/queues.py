@@ -8,6 +8,7 @@ from typing import Any, cast
 from celery import Celery, Task
 from flask import Flask, current_app
 from kombu import Queue
+from kombu.transport import virtual
 from structlog.contextvars import bind_contextvars, clear_contextvars
 
 from hereabouts.core.database import commit_transaction
@@ -35,7 +36,8 @@ def get_queue_name(task_name: str) -> str:
 
 def count_queued_messages(queue_name: str) -> int:
     with guard_redis_call(), get_celery_app(current_app).connection_for_read() as connection:
-        return int(connection.default_channel.queue_declare(queue_name).message_count)
+        channel = cast(virtual.Channel, connection.default_channel)
+        return int(channel.queue_declare(queue_name).message_count)
 
 
 def configure_queues(

@@ -38,12 +38,12 @@ class SocketRelay(PubSubManager):  # type: ignore[misc]
         has_missed_messages = False
         while True:
             try:
-                with self.redis.pubsub(ignore_subscribe_messages=True) as subscription:  # type: ignore[no-untyped-call]
+                with self.redis.pubsub(ignore_subscribe_messages=True) as subscription:
                     subscription.subscribe(self.channel)
                     if has_missed_messages:
                         has_missed_messages = False
                         self.server.start_background_task(self.disconnect_local_sockets)
-                    for message in subscription.listen():
+                    for message in subscription.listen():  # type: ignore[no-untyped-call]
                         yield message["data"]
             except RedisError as error:
                 if not has_missed_messages:

@@ -1,4 +1,3 @@
-import logging
 from uuid import UUID
 
 from flask import Blueprint, Response, request
@@ -7,13 +6,11 @@ from werkzeug.exceptions import RequestEntityTooLarge
 from hereabouts.auth.guard import get_viewer
 from hereabouts.core.api import JSON_BODY_MAX_BYTES, Access, allow_public_access, api_endpoint
 from hereabouts.core.database import commit_transaction
-from hereabouts.core.errors import ApiError, UnavailableError, build_error_response
+from hereabouts.core.errors import ApiError, build_error_response
 from hereabouts.core.rate_limits import consume_rate_limit
 from hereabouts.media import serving, uploads
 from hereabouts.media.limits import UPLOAD_MAX_BYTES, UploadTooLargeError
 from hereabouts.media.schemas import MediaSchema, UploadRequest
-
-logger = logging.getLogger(__name__)
 
 UPLOAD_MAX_FORM_PARTS = 10
 
@@ -38,12 +35,6 @@ def admit_upload() -> None:
 @blueprint.errorhandler(RequestEntityTooLarge)
 def report_large_upload(_error: RequestEntityTooLarge) -> Response:
     return build_error_response(UploadTooLargeError())
-
-
-@blueprint.errorhandler(OSError)
-def report_storage_failure(error: OSError) -> Response:
-    logger.error("media storage or processing failed", exc_info=error)
-    return build_error_response(UnavailableError("media storage is unavailable"))
 
 
 @blueprint.post("/media")

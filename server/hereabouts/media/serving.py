@@ -4,7 +4,7 @@ from flask import Response
 from sqlalchemy import bindparam, select
 
 from hereabouts.core.context import get_integrations
-from hereabouts.core.database import db
+from hereabouts.core.database import commit_transaction, db
 from hereabouts.core.errors import NotFoundError
 from hereabouts.media.models import Media, MediaFile, MediaStatus, build_storage_key
 from hereabouts.users.models import User
@@ -30,6 +30,8 @@ def build_file_response(media_id: UUID, file_name: str) -> Response:
     if status is None or file_name not in SERVED_FILES_BY_STATUS.get(status, ()):
         raise NotFoundError("media", media_id)
 
+    # A slow storage must not hold the connection.
+    commit_transaction()
     file = MediaFile(file_name)
     mimetype = "video/mp4" if file is MediaFile.VIDEO else "image/jpeg"
     storage = get_integrations().media_storage

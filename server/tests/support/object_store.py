@@ -30,7 +30,9 @@ def create_writable_bucket(port):
     try:
         if not client.list_buckets()["Buckets"]:
             client.create_bucket(Bucket="media")
-        client.put_object(Bucket="media", Key="probe", Body=b"probe")
+        # A new master accepts one write, and delays later ones until it has run for 15 s.
+        for _ in range(2):
+            client.put_object(Bucket="media", Key="probe", Body=bytes(1024))
     except (BotoCoreError, ClientError):
         return False
     return True
@@ -50,7 +52,7 @@ def object_store_port(tmp_path_factory):
     }
     command = [
         *("weed", "server", "-dir=.", "-ip=127.0.0.1", "-ip.bind=127.0.0.1"),
-        *("-master.telemetry=false", "-master.peers=none", "-master.volumeSizeLimitMB=64"),
+        *("-master.telemetry=false", "-master.peers=none", "-master.volumeSizeLimitMB=512"),
         *("-s3", "-s3.config=s3.json", "-s3.port.iceberg=0"),
         *(f"-{name}={port}" for name, port in ports.items()),
     ]
