@@ -6,7 +6,7 @@ from tempfile import TemporaryFile
 from uuid import UUID, uuid4
 
 from flask import Response
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from hereabouts.account_data.archive import write_archive
 from hereabouts.account_data.models import DataExport
@@ -42,8 +42,6 @@ def request_export(viewer_id: UUID) -> None:
 
 
 def build_export(export_id: UUID) -> None:
-    # A duplicate of the job waits here. A row lock would also delay the account's deletion.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(export_id), 0))))
     pending_export = select(DataExport).filter_by(id=export_id, expires_at=None)
     export = db.session.scalar(pending_export)
     if export is None:

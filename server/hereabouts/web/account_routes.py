@@ -5,7 +5,8 @@ The forms need no CSRF token: they use no cookie, and the e-mailed code is the o
 
 from uuid import UUID
 
-from flask import Response, make_response, render_template, request
+from flask import Response, make_response, redirect, render_template, request, url_for
+from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
 
 from hereabouts.account_data import deletion, exports
@@ -35,6 +36,13 @@ def render_form(template_name: str, error: ApiError | None = None) -> Response:
 @allow_public_access
 def show_deletion_page() -> Response:
     return render_form("deletion/email.html")
+
+
+@blueprint.get("/delete-account/confirm")
+@allow_public_access
+def redirect_to_deletion_page() -> ResponseReturnValue:
+    """A restored browser tab requests the form's target with GET."""
+    return redirect(url_for(".show_deletion_page"))
 
 
 @blueprint.post("/delete-account")

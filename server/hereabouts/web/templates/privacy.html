@@ -34,9 +34,12 @@
 
   <h2>What we keep private</h2>
   <ul>
-    <li>Your e-mail address and, if you use one, the identifier of your Apple or Google sign-in.</li>
+    <li>
+      Your e-mail address and, if you use one, the identifier of your Apple or Google sign-in. For
+      Apple we also keep an encrypted token, only to disconnect it when you delete your account.
+    </li>
     <li>Your sign-ins, notifications, notification setting and a random identifier for each installation.</li>
-    <li>The people you block and the reports you make.</li>
+    <li>The people you block, the reports you make or that are about you, and our decisions on them.</li>
     <li>Your IP address, briefly, to limit abuse. It can also appear in server logs.</li>
   </ul>
   <p>
@@ -82,7 +85,7 @@
     </li>
     <li>
       <strong>Download your data</strong> in Settings, once a day. We e-mail you a link, and delete
-      the file when the link expires.
+      the file when the link expires after 3 days.
     </li>
     <li>
       <strong>Delete your account</strong> in Settings or <a href="/delete-account">on the web</a>.

@@ -6,8 +6,9 @@
 {% block content %}
   <h1>Enter your code</h1>
   <p class="lead">
-    We sent 6 digits to <strong>{{ email }}</strong>. They work for {{ code_lifetime_minutes }}
-    minutes.
+    We sent a 6-digit code to <strong>{{ email }}</strong>. It works for
+    {{ code_lifetime_minutes }} minutes.
+    <a href="{{ url_for('.show_deletion_page') }}">Wrong address?</a>
   </p>
 
   <form method="post" action="{{ url_for('.confirm_deletion') }}">
@@ -30,6 +31,4 @@
     <button class="button button-secondary" formaction="{{ url_for('.send_deletion_code') }}"
             formnovalidate>Send a new code</button>
   </form>
-
-  <p><a href="{{ url_for('.show_deletion_page') }}">Use another address</a></p>
 {% endblock %}
