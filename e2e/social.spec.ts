@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { createMember, expect, readPushes, test } from './support';
+import {
+  createMember,
+  expect,
+  LINCOLN_PARK,
+  readPushes,
+  test,
+} from './support';
 import { findButton, openTab } from './support/locators';
 
 async function confirmDeletion(page: Page, menuItem: string): Promise<void> {
@@ -147,6 +153,24 @@ test('a notification that was sent while offline arrives on reconnection', async
   await expect(
     page.getByRole('tab', { name: 'Notifications, 1 unread' }),
   ).toBeVisible();
+});
+
+test("a pin's sheet closes before its author's profile opens", async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  const ben = await createMember('ben');
+  await ben.postSpot();
+  await phone.launch({ member: ana });
+  await phone.moveMap({ center: LINCOLN_PARK, zoom: 13 });
+  await page.getByTestId('pin-photo').click();
+  const sheet = page.getByRole('dialog', { name: 'Spot' });
+
+  await sheet.getByRole('button', { name: /^@ben/ }).click();
+
+  await expect(findButton(page, 'Follow @ben')).toBeVisible();
+  await expect(sheet).toBeHidden();
 });
 
 test('the feed plays one video, muted until it is tapped', async ({

@@ -95,6 +95,28 @@ test('spot detail', async ({ page, phone, saveScreenshot }) => {
   await saveScreenshot('spot-removed');
 });
 
+test('failed parts of a spot', async ({
+  page,
+  phone,
+  saveScreenshot,
+  consoleErrors,
+}) => {
+  const ana = await signInSeededMember('trail_ana');
+  const author = await createMember('newcomer');
+  const spot = await author.postSpot();
+  consoleErrors.allow(/ERR_FAILED/);
+  await page.route(spot.mediaUrl, route => route.abort());
+  await page.route('**/comments', route => route.abort());
+  await phone.launch({ member: ana, link: spot.shareUrl });
+  await page.getByText("Couldn't load the photo").waitFor();
+  await saveScreenshot('spot-parts-failed');
+
+  await author.call('POST', `/users/${ana.id}/block`);
+  await findButton(page, /^@newcomer/).click();
+  await page.getByText("This account isn't available.").waitFor();
+  await saveScreenshot('profile-unavailable');
+});
+
 test('profiles', async ({ page, phone, saveScreenshot }) => {
   await phone.launch({ member: await signInSeededMember('trail_ana') });
   await openTab(page, 'Profile');

@@ -59,7 +59,7 @@ export function TabButton({
     >
       {name === 'Camera' ? (
         <View
-          style={tw`w-12.5 h-11.5 items-center justify-center rounded-[18px] bg-photo`}
+          style={tw`w-12.5 max-w-3/4 h-11.5 items-center justify-center rounded-[18px] bg-photo`}
         >
           <Icon name="camera" color="ink" />
         </View>
@@ -71,7 +71,7 @@ export function TabButton({
             weight={isSelected ? 'semibold' : 'medium'}
             color={color}
             allowFontScaling={false}
-            style={tw`w-20 text-center`}
+            style={tw`w-20 text-center tracking-[-0.25px]`}
           >
             {name}
           </AppText>

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { ScrollableState } from '../../components/ScrollableState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useTheme } from '../../styles/useTheme';
@@ -89,7 +90,11 @@ export function OwnProfileScreen(): ReactElement {
 
   function renderSection(): ReactElement {
     if (!user && error && !isFetching) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      return (
+        <ScrollableState>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollableState>
+      );
     }
     return section === 'Spots' ? (
       <UserSpotGrid userId={userId} {...listProps} />

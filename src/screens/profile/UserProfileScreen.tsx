@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollableState } from '../../components/ScrollableState';
 import type { ScreenProps } from '../../utils/routes';
 import {
   ProfileHeader,
@@ -25,15 +26,21 @@ export function UserProfileScreen({
   function renderContent(): ReactElement {
     if (user === null) {
       return (
-        <EmptyState
-          icon="account-off-outline"
-          title="This account isn't available."
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-        />
+        <ScrollableState>
+          <EmptyState
+            icon="account-off-outline"
+            title="This account isn't available."
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        </ScrollableState>
       );
     }
     if (!user && error && !isFetching) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      return (
+        <ScrollableState>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollableState>
+      );
     }
     return (
       <UserSpotGrid

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useSpot } from '../../api/spotDetail';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { useTheme } from '../../styles/useTheme';
+import { ScrollableState } from '../../components/ScrollableState';
 import { SpotSkeleton } from './components/SpotSkeleton';
 import { SpotThread } from './components/SpotThread';
 
@@ -14,14 +13,13 @@ interface SpotViewProps {
 
 /** The content of the Spot sheet and of the detail screen, in every state. */
 export function SpotView({ spotId, onClose }: SpotViewProps): ReactElement {
-  const { tw } = useTheme();
   const { data: spot, error, isFetching, refetch } = useSpot(spotId);
 
   if (spot) {
     return <SpotThread spot={spot} onRefresh={refetch} onRemoved={onClose} />;
   }
   return (
-    <ScrollView contentContainerStyle={tw`grow`}>
+    <ScrollableState>
       {spot === null ? (
         <EmptyState
           icon="map-marker-off-outline"
@@ -34,6 +32,6 @@ export function SpotView({ spotId, onClose }: SpotViewProps): ReactElement {
       ) : (
         <SpotSkeleton />
       )}
-    </ScrollView>
+    </ScrollableState>
   );
 }

@@ -74,7 +74,7 @@ export const NotificationRow = memo(function Row({
           <Icon name={badge.icon} size={11} color={badge.color} />
         </View>
       </View>
-      <AppText style={tw`flex-1`}>
+      <AppText style={tw`flex-1 min-w-0`}>
         <AppText weight="semibold">@{actorHandle}</AppText> {action}{' '}
         <AppText color="foreground-muted">
           {formatAge(createdAt, 'short').replace(/ /g, '\u00a0')}

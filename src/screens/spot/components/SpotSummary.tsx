@@ -14,6 +14,7 @@ const NOTABLE_POSTING_DELAY_MS = 60 * 60_000;
 interface SpotSummaryProps extends Pick<ViewProps, 'onLayout'> {
   spot: Spot;
   isMediaInView: boolean;
+  onMediaLayout: ViewProps['onLayout'];
   onCommentsPress(): void;
   onRemoved(): void;
 }
@@ -30,6 +31,7 @@ function describeSpotTime({ capturedAt, createdAt }: Spot): string {
 export function SpotSummary({
   spot,
   isMediaInView,
+  onMediaLayout,
   onCommentsPress,
   onRemoved,
   onLayout,
@@ -42,7 +44,9 @@ export function SpotSummary({
         subtitle={describeSpotTime(spot)}
         onRemoved={onRemoved}
       />
-      <SpotMedia spot={spot} isInView={isMediaInView} />
+      <View onLayout={onMediaLayout}>
+        <SpotMedia spot={spot} isInView={isMediaInView} />
+      </View>
       {spot.caption !== '' && (
         <AppText style={tw`mt-1`}>{spot.caption}</AppText>
       )}

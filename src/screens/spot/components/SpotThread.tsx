@@ -12,8 +12,6 @@ import { SpotSummary } from './SpotSummary';
 
 /** The part of the summary that stays in view above the comments: the action row. */
 const ACTION_ROW_HEIGHT = 64;
-/** The approximate height of the summary below its media. */
-const SUMMARY_FOOTER_HEIGHT = 140;
 
 interface SpotThreadProps {
   spot: Spot;
@@ -32,6 +30,7 @@ export function SpotThread({
   const listRef = useRef<FlatList<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
   const [summaryHeight, setSummaryHeight] = useState(0);
+  const [mediaBottom, setMediaBottom] = useState(Infinity);
   const [isMediaInView, setIsMediaInView] = useState(true);
 
   function scrollToComments(): void {
@@ -47,14 +46,15 @@ export function SpotThread({
         query={commentsQuery}
         onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
-          setIsMediaInView(
-            nativeEvent.contentOffset.y < summaryHeight - SUMMARY_FOOTER_HEIGHT,
-          )
+          setIsMediaInView(nativeEvent.contentOffset.y < mediaBottom)
         }
         ListHeaderComponent={
           <SpotSummary
             spot={spot}
             isMediaInView={isMediaInView}
+            onMediaLayout={({ nativeEvent: { layout } }) =>
+              setMediaBottom(layout.y + layout.height)
+            }
             onCommentsPress={() => {
               scrollToComments();
               inputRef.current?.focus();
