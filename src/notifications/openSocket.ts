@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import type { Schemas } from '../api/types';
 
@@ -56,7 +57,17 @@ export function openSocket(
   socket.on('push:new', handlers.onPush);
   socket.on('reaction:update', handlers.onReactionUpdate);
 
+  // The backoff grows while the app is in the background, so returning to it reconnects at once.
+  const unsubscribeFromFocus = focusManager.subscribe(isForeground => {
+    if (isForeground && !socket.connected) {
+      clearTimeout(retryTimer);
+      socket.disconnect();
+      socket.connect();
+    }
+  });
+
   return () => {
+    unsubscribeFromFocus();
     socket.off();
     socket.disconnect();
     clearTimeout(retryTimer);

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { openSocket } from '../../src/notifications/openSocket';
 import { getLatestSocket } from '../fakes/socket';
 
@@ -39,3 +40,19 @@ test('closing cancels the retry', () => {
 
   expect(socket.connect).not.toHaveBeenCalled();
 });
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'a return to the foreground with connected = %s makes %i immediate attempts',
+  (isConnected, expectedCount) => {
+    const { socket } = openRefusedSocket();
+    socket.connected = isConnected;
+
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+
+    expect(socket.connect).toHaveBeenCalledTimes(expectedCount);
+  },
+);
