@@ -11,7 +11,7 @@ export function createCrashReporting(): CrashReportingService {
   if (getApps().length === 0) {
     return { recordError: error => console.error(error) };
   }
-  // This call also installs the handlers of uncaught errors and unhandled rejections.
+  // This call also installs the handler of uncaught errors. Its rejection tracker does not see Hermes promises.
   const crashlytics = getCrashlytics();
   const reportUncaughtError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) =>
