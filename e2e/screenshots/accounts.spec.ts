@@ -1,4 +1,5 @@
-import { expect, test } from '../support';
+import { expect, signInSeededMember, test } from '../support';
+import { findButton, openTab } from '../support/locators';
 import { requestCode, signInWithCode } from '../support/onboarding';
 
 test('sign-in', async ({ page, phone, saveScreenshot }) => {
@@ -37,4 +38,49 @@ test('profile setup', async ({ page, phone, saveScreenshot }) => {
   await page.getByLabel('Handle').fill('ana_outdoors');
   await expect(page.getByText('@ana_outdoors is available')).toBeVisible();
   await saveScreenshot('setup-complete');
+});
+
+test('suspended account', async ({ page, phone, saveScreenshot }) => {
+  await page.route('**/auth/social', route =>
+    route.fulfill({
+      status: 403,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'account_suspended', message: 'the account is suspended' },
+    }),
+  );
+  await phone.launch();
+  await findButton(page, 'Continue with Google').click();
+  await findButton(page, 'Contact us').scrollIntoViewIfNeeded();
+  await saveScreenshot('sign-in-suspended');
+});
+
+test('edit profile', async ({ page, phone, saveScreenshot }) => {
+  await phone.launch({ member: await signInSeededMember('trail_ana') });
+  await openTab(page, 'Profile');
+  await findButton(page, 'Edit profile').click();
+  await findButton(page, 'Save').waitFor();
+  await saveScreenshot('edit-profile');
+
+  await findButton(page, 'Change profile photo').click();
+  await findButton(page, 'Remove photo').waitFor();
+  await saveScreenshot('edit-profile-photo-menu');
+
+  await findButton(page, 'Remove photo').click();
+  await page.getByLabel('Handle').fill('ana_outdoors');
+  await page.getByText('@ana_outdoors is available').waitFor();
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Keep editing').waitFor();
+  await saveScreenshot('edit-profile-discard');
+
+  await findButton(page, 'Keep editing').click();
+  await phone.setDevice({ network: 'unreachable' });
+  await findButton(page, 'Save').click();
+  await findButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await saveScreenshot('edit-profile-failed');
+
+  await phone.setDevice({ network: 'online' });
+  await findButton(page, 'Retry').click();
+  await findButton(page, 'Edit profile').click();
+  await page.getByText('You can change your handle again on').waitFor();
+  await saveScreenshot('edit-profile-handle-locked');
 });

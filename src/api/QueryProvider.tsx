@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import {
+  PersistQueryClientProvider,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
@@ -9,7 +12,7 @@ import { createQueryClient } from './queryClient';
 const CACHE_FORMAT_VERSION = 1;
 
 interface QueryProviderProps {
-  /** The stored cache is discarded unless this user wrote it. Remount when it changes. */
+  /** The stored cache is discarded unless this user wrote it. A change remounts `children`. */
   userId: string | null;
   children: ReactNode;
 }
@@ -19,13 +22,13 @@ function shouldDehydrateQuery(query: Query): boolean {
   return query.meta?.isPersistent === true && query.state.data !== undefined;
 }
 
-export function QueryProvider({
+function UserCacheProvider({
   userId,
+  persister,
   children,
-}: QueryProviderProps): ReactElement {
-  const { network, storage } = useDevice();
+}: QueryProviderProps & { persister: Persister }): ReactElement {
+  const { network } = useDevice();
   const [queryClient] = useState(createQueryClient);
-  const [persister] = useState(() => createAsyncStoragePersister({ storage }));
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
@@ -56,5 +59,14 @@ export function QueryProvider({
     >
       {children}
     </PersistQueryClientProvider>
+  );
+}
+
+export function QueryProvider(props: QueryProviderProps): ReactElement {
+  const { storage } = useDevice();
+  // Shared by all users: discarding the stored cache then also cancels the previous user's throttled write.
+  const [persister] = useState(() => createAsyncStoragePersister({ storage }));
+  return (
+    <UserCacheProvider key={props.userId} persister={persister} {...props} />
   );
 }

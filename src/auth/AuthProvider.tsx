@@ -72,12 +72,9 @@ export function AuthProvider({
     [endSession, isSessionExpired, replaceSession, session],
   );
 
-  const userId = session?.userId ?? null;
   return (
     <AuthContext value={auth}>
-      <QueryProvider key={userId} userId={userId}>
-        {children}
-      </QueryProvider>
+      <QueryProvider userId={session?.userId ?? null}>{children}</QueryProvider>
     </AuthContext>
   );
 }

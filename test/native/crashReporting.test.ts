@@ -28,3 +28,21 @@ test('errors go to the console when Firebase is not configured', () => {
   expect(getCrashlytics).not.toHaveBeenCalled();
   expect(logError).toHaveBeenCalledWith(error);
 });
+
+test('a recorded error is redacted', () => {
+  getApps.mockReturnValue([{}]);
+  createCrashReporting().recordError(new Error('No tile at 41.9211'));
+  expect(recordError.mock.calls[0][1].message).toBe('No tile at [redacted]');
+});
+
+test("an uncaught error is redacted before Crashlytics' handler gets it", () => {
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  getApps.mockReturnValue([{}]);
+  createCrashReporting();
+  ErrorUtils.getGlobalHandler()(new Error('No tile at 41.9211'), true);
+  expect(crashlyticsHandler).toHaveBeenCalledWith(
+    new Error('No tile at [redacted]'),
+    true,
+  );
+});

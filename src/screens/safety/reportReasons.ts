@@ -12,7 +12,7 @@ export const REPORT_REASONS: Record<ReasonCode, ReportReason> = {
   home_location: {
     icon: 'home-alert-outline',
     label: 'Shows where someone lives',
-    description: "It gives away your home or someone else's.",
+    description: "Your home or someone else's.",
   },
   harassment: {
     icon: 'account-alert-outline',

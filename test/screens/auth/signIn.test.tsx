@@ -109,6 +109,18 @@ test('a wrong code is explained and cleared', async () => {
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 
+test('a suspended account is told so, with a way to the contact page', async () => {
+  await renderSignedOut({
+    'POST /auth/verify': buildErrorReply(403, 'account_suspended'),
+  });
+  await submitEmail();
+
+  await enterCode('123456');
+
+  expect(await screen.findByText(/This account is suspended/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Contact us' })).toBeVisible();
+});
+
 test('a new code can be requested after the 30-second countdown', async () => {
   jest.useFakeTimers();
   const { server } = await renderSignedOut();

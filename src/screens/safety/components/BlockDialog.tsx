@@ -15,7 +15,7 @@ export function BlockDialog({
     <ConfirmDialog
       title={`Block @${handle}?`}
       description={
-        "You won't see each other's spots, comments or profiles, and any follows between you end. We won't tell them.\n\nShared links stay public: anyone who has a link to one of your spots can still open it."
+        "You won't see each other's spots, comments or profiles, and any follows between you end. We won't tell them.\n\nShared links stay public: anyone with a link to your spot can still open it."
       }
       confirmLabel="Block"
       isDestructive

@@ -65,7 +65,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         <View style={tw`flex-1 gap-0.5`}>
           <AppText weight="semibold">{reason.label}</AppText>
           <AppText variant="caption" color="foreground-muted">
-            {describeSubject(report)} · {formatAge(report.createdAt, 'long')}
+            {describeSubject(report)}
           </AppText>
           {quote ? (
             <AppText numberOfLines={2} style={tw`mt-1`}>
@@ -87,6 +87,9 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         <Icon name={outcome.icon} size={22} color={outcome.color} />
         <AppText weight="medium" color={outcome.color} style={tw`flex-1`}>
           {outcome.text}
+        </AppText>
+        <AppText variant="caption" color="foreground-muted">
+          {formatAge(report.resolvedAt ?? report.createdAt, 'short')}
         </AppText>
       </View>
     </View>

@@ -43,7 +43,7 @@ export function ReportForm({
         contentContainerStyle={tw`gap-4 px-5 pt-1 pb-3`}
       >
         <Touchable
-          aria-label={`Change reason: ${label}`}
+          accessibilityHint="Changes the reason"
           disabled={isSending}
           onPress={onChangeReason}
           style={tw`flex-row items-center gap-3.5 p-4 rounded-media bg-accent-surface`}

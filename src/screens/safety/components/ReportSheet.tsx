@@ -15,7 +15,7 @@ import { ReasonList } from './ReasonList';
 import { ReportConfirmation } from './ReportConfirmation';
 import { ReportForm } from './ReportForm';
 
-const SHEET_HEIGHT = 580;
+const SHEET_HEIGHT = 590;
 
 export interface ReportSheetProps {
   subject: ReportSubject;
@@ -74,7 +74,7 @@ export function ReportSheet({
       <>
         <SheetHeader
           title={title}
-          subtitle={`@${subject.userHandle} won't know it was you.`}
+          subtitle="They won't know it was you."
           onClose={closeSheet}
         />
         {reasonCode ? (
