@@ -99,20 +99,6 @@ def find_enclosing_cities(places: list[SourcePlace]) -> list[SourcePlace | None]
     return [find_city(place) for place in places]
 
 
-def fill_missing_time_zones(places: list[SourcePlace]) -> None:
-    """Copy the time zone of the nearest place in the same country."""
-    places_by_country: dict[str, list[SourcePlace]] = {}
-    for place in places:
-        places_by_country.setdefault(place.country_code, []).append(place)
-    for country_places in places_by_country.values():
-        zoned_places = [place for place in country_places if place.time_zone]
-        zoned_index = build_point_index(zoned_places)
-        for place in country_places:
-            if not place.time_zone:
-                index = zoned_index.nearest(shapely.Point(place.lng, place.lat))
-                place.time_zone = "UTC" if index is None else zoned_places[index].time_zone
-
-
 def build_places(packages_directory: Path) -> None:
     region_names = read_region_names(packages_directory)
     country_names = read_country_names(packages_directory)
@@ -120,7 +106,6 @@ def build_places(packages_directory: Path) -> None:
     for place in places:
         place.name = clean_name(place.name)
     places = [place for place in places if LATIN_NAME_PATTERN.fullmatch(place.name)]
-    fill_missing_time_zones(places)
 
     # The coordinate is the primary key. Of several places at one coordinate the largest remains.
     rows = {}
@@ -140,7 +125,6 @@ def build_places(packages_directory: Path) -> None:
             "region_name": region_names.get(".".join([place.country_code, *place.admin_codes[:1]])),
             "country_name": country_names[place.country_code],
             "country_code": place.country_code,
-            "time_zone": place.time_zone,
             "population": place.population,
             "radius_km": round(radius_km, 1),
         }

@@ -1,7 +1,7 @@
 """Cuts Natural Earth into the tiles of `hereabouts.geocoding.tiles`. See docs/credits.md."""
 
 import argparse
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
@@ -12,13 +12,7 @@ import shapely
 from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
-from hereabouts.geocoding.tiles import (
-    COLUMN_COUNT,
-    COUNTRY_LAYER_PREFIX,
-    TILE_SIZE_DEGREES,
-    TILES_PATH,
-)
-from scripts.geonames import SourcePlace, read_places
+from hereabouts.geocoding.tiles import COLUMN_COUNT, TILE_SIZE_DEGREES, TILES_PATH
 
 # About 110 m. A power of two leaves the low bits of each WKB number zero, which compresses well.
 GRID_SIZE_DEGREES = 1 / 1024
@@ -35,22 +29,10 @@ def read_features(directory: Path, name: str) -> Iterator[tuple[dict[str, Any], 
                 yield feature.record.as_dict(), geometry
 
 
-def read_country_layers(directory: Path, places: list[SourcePlace]) -> Layers:
-    """Give each polygon the code that GeoNames uses there, such as `RE` for Réunion, not `FR`."""
-    place_index = shapely.STRtree([shapely.Point(place.lng, place.lat) for place in places])
-    layers = defaultdict(list)
-    for record, geometry in read_features(directory, "cultural/ne_10m_admin_0_countries"):
-        for polygon in shapely.get_parts(geometry):
-            indexes = place_index.query(polygon, predicate="contains")
-            code = record["ISO_A2_EH"]
-            if len(indexes) > 0:
-                code = Counter(places[index].country_code for index in indexes).most_common(1)[0][0]
-            layers[COUNTRY_LAYER_PREFIX + code].append(polygon)
-    return layers
-
-
-def read_detail_layers(directory: Path) -> Layers:
+def read_layers(directory: Path) -> Layers:
     layers: Layers = defaultdict(list)
+    for _record, geometry in read_features(directory, "cultural/ne_10m_admin_0_countries"):
+        layers["land"].extend(shapely.get_parts(geometry))
     for layer, name in {
         "urban": "cultural/ne_10m_urban_areas",
         "lakes": "physical/ne_10m_lakes",
@@ -89,9 +71,8 @@ def cut_tiles(geometries: list[BaseGeometry]) -> Iterator[tuple[int, int, BaseGe
                 yield column, row, shapely.GeometryCollection(parts)
 
 
-def build_tiles(natural_earth_directory: Path, packages_directory: Path) -> None:
-    layers = read_country_layers(natural_earth_directory, read_places(packages_directory))
-    layers |= read_detail_layers(natural_earth_directory)
+def build_tiles(natural_earth_directory: Path) -> None:
+    layers = read_layers(natural_earth_directory)
     with ZipFile(TILES_PATH, "w") as archive:
         for layer, geometries in sorted(layers.items()):
             for column, row, geometry in cut_tiles(geometries):
@@ -101,5 +82,4 @@ def build_tiles(natural_earth_directory: Path, packages_directory: Path) -> None
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("natural_earth_directory", type=Path)
-    parser.add_argument("packages_directory", type=Path)
     build_tiles(**vars(parser.parse_args()))

@@ -21,7 +21,6 @@ class Place(Base):
     region_name: Mapped[str | None]
     country_name: Mapped[str]
     country_code: Mapped[str]
-    time_zone: Mapped[str]
     population: Mapped[int]
     radius_km: Mapped[float]
     """The estimated extent of the built-up area."""

@@ -1,26 +1,21 @@
-"""Reverse geocoding from the bundled GeoNames places and Natural Earth borders."""
+"""Reverse geocoding from the bundled GeoNames places."""
 
-from zoneinfo import ZoneInfo
-
-from hereabouts.geocoding.countries import measure_country_distances
 from hereabouts.geocoding.models import Place
 from hereabouts.geocoding.queries import NearbyPlace, list_nearby_places
+from hereabouts.geocoding.zones import find_country_codes, is_beside_border
 
 MAX_DISTANCE_KM = 50
 OUTSKIRTS_WIDTH_KM = 1.5
-# The bundled borders are generalised: within this distance of one, the country is uncertain.
-BORDER_TOLERANCE_KM = 5
-# Within this distance of its centre, a place is better evidence of the country than a border.
-TOWN_CENTER_RADIUS_KM = 1
+COUNTRY_CONFLICT_RADIUS_KM = 5
 
 
-def choose_country_code(
-    nearby_places: list[NearbyPlace], country_distances: dict[str, float]
-) -> str:
-    closest = min(nearby_places, key=lambda nearby: nearby.distance_km)
-    if closest.distance_km <= TOWN_CENTER_RADIUS_KM or not country_distances:
-        return closest.place.country_code
-    return min(country_distances, key=lambda code: country_distances[code])
+def has_country_conflict(nearby_places: list[NearbyPlace]) -> bool:
+    """Tell whether GeoNames and the boundaries put a close place in different countries."""
+    return any(
+        place.country_code not in find_country_codes(place.lat, place.lng)
+        for place, distance_km in nearby_places
+        if distance_km <= COUNTRY_CONFLICT_RADIUS_KM
+    )
 
 
 def choose_place(candidates: list[NearbyPlace]) -> NearbyPlace:
@@ -49,30 +44,22 @@ def format_label(nearby: NearbyPlace, *, is_country_certain: bool) -> str:
 def find_place_label(lat: float, lng: float) -> str | None:
     """Return a label such as "Alfama, Lisbon", "Agra, India" or "Near Yulara, Northern Territory".
 
-    Beside a border the label has no country or region. It is None when no place is within
-    `MAX_DISTANCE_KM`.
+    On a border or in a disputed area the label has no country or region. It is None when no place
+    is within `MAX_DISTANCE_KM`.
     """
     nearby_places = list_nearby_places(lat, lng, MAX_DISTANCE_KM)
     if not nearby_places:
         return None
-    country_distances = measure_country_distances(lat, lng, BORDER_TOLERANCE_KM)
-    country_code = choose_country_code(nearby_places, country_distances)
-    candidates = [nearby for nearby in nearby_places if nearby.place.country_code == country_code]
+    if has_country_conflict(nearby_places):
+        return format_label(choose_place(nearby_places), is_country_certain=False)
+
+    # The open sea is in no country, so every coast qualifies.
+    country_codes = find_country_codes(lat, lng) or {
+        nearby.place.country_code for nearby in nearby_places
+    }
+    candidates = [nearby for nearby in nearby_places if nearby.place.country_code in country_codes]
     if not candidates:
         return f"Near {nearby_places[0].place.name}"
-
-    # A foreign place reveals an enclave or a disputed area that the borders omit.
-    possible_country_codes = {country_code, *country_distances} | {
-        nearby.place.country_code
-        for nearby in nearby_places
-        if nearby.distance_km <= BORDER_TOLERANCE_KM
-    }
-    return format_label(
-        choose_place(candidates), is_country_certain=len(possible_country_codes) == 1
-    )
-
-
-def find_time_zone(lat: float, lng: float) -> ZoneInfo:
-    """Return the time zone of the closest place, or UTC beyond `MAX_DISTANCE_KM`."""
-    nearby_places = list_nearby_places(lat, lng, MAX_DISTANCE_KM)
-    return ZoneInfo(choose_place(nearby_places).place.time_zone if nearby_places else "UTC")
+    candidate_codes = {nearby.place.country_code for nearby in candidates}
+    is_country_certain = len(candidate_codes) == 1 and not is_beside_border(lat, lng)
+    return format_label(choose_place(candidates), is_country_certain=is_country_certain)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError, NotFoundError
-from hereabouts.geocoding.service import find_time_zone
+from hereabouts.geocoding.zones import find_time_zone
 from hereabouts.spots.models import RemovedSpot, Spot, SpotStatus
 from hereabouts.web.formatting import format_coordinate, format_initials, format_time
 

@@ -25,7 +25,7 @@ def upgrade() -> None:
         connection.cursor() as cursor,
         cursor.copy(
             "COPY places (lat, lng, name, city_name, region_name, country_name, country_code,"
-            " time_zone, population, radius_km) FROM STDIN (FORMAT csv, HEADER, ENCODING 'UTF8')"
+            " population, radius_km) FROM STDIN (FORMAT csv, HEADER, ENCODING 'UTF8')"
         ) as copy,
     ):
         while chunk := rows.read(CHUNK_SIZE_BYTES):

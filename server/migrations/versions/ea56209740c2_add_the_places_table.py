@@ -17,7 +17,6 @@ def upgrade() -> None:
         sa.Column("region_name", sa.Text(), nullable=True),
         sa.Column("country_name", sa.Text(), nullable=False),
         sa.Column("country_code", sa.Text(), nullable=False),
-        sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("population", sa.Integer(), nullable=False),
         sa.Column("radius_km", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("lat", "lng", name=op.f("pk_places")),

@@ -6,7 +6,7 @@ import shapely
 from PIL import Image, ImageDraw
 from shapely.geometry.base import BaseGeometry
 
-from hereabouts.geocoding.tiles import COUNTRY_LAYER_PREFIX, read_layers
+from hereabouts.geocoding.tiles import read_layer
 from hereabouts.web.snapshot.palettes import Palette
 from hereabouts.web.snapshot.viewport import Viewport
 
@@ -16,9 +16,9 @@ SUPERSAMPLING_FACTOR = 2
 CANVAS_SCALE = PIXELS_PER_POINT * SUPERSAMPLING_FACTOR
 
 
-def read_visible_shapes(viewport: Viewport, layer_prefix: str) -> Iterator[BaseGeometry]:
+def read_visible_shapes(viewport: Viewport, layer: str) -> Iterator[BaseGeometry]:
     visible_box = shapely.box(*viewport.bounds)
-    for _layer, geometry in read_layers(viewport.bounds, layer_prefix):
+    for geometry in read_layer(viewport.bounds, layer):
         parts = shapely.get_parts(geometry)
         yield from parts[shapely.intersects(shapely.envelope(parts), visible_box)]
 
@@ -32,8 +32,8 @@ def draw_base_map(viewport: Viewport, palette: Palette, line_scale: float = 1) -
         pixels = viewport.project_coordinates(shapely.get_coordinates(path)) * CANVAS_SCALE
         return list(pixels.ravel().tolist())
 
-    def fill_layer(layer_prefix: str, color: str) -> None:
-        for polygon in read_visible_shapes(viewport, layer_prefix):
+    def fill_layer(layer: str, color: str) -> None:
+        for polygon in read_visible_shapes(viewport, layer):
             exterior, *holes = shapely.get_rings(polygon)
             canvas.polygon(project_path(exterior), color)
             for hole in holes:
@@ -44,7 +44,7 @@ def draw_base_map(viewport: Viewport, palette: Palette, line_scale: float = 1) -
         for line in read_visible_shapes(viewport, layer):
             canvas.line(project_path(line), color, width_px, joint="curve")
 
-    fill_layer(COUNTRY_LAYER_PREFIX, palette.land)
+    fill_layer("land", palette.land)
     fill_layer("urban", palette.urban)
     fill_layer("lakes", palette.water)
     stroke_layer("rivers", palette.water, 1.1)

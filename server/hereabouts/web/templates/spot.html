@@ -84,4 +84,4 @@
   </div>
 {% endblock %}
 
-{% block credits %}<p>Map: Natural Earth · GeoNames (CC&nbsp;BY&nbsp;4.0)</p>{% endblock %}
+{% block credits %}<p>Map: Natural Earth · GeoNames (CC&nbsp;BY&nbsp;4.0) · ©&nbsp;OpenStreetMap contributors</p>{% endblock %}
