@@ -4,12 +4,13 @@ from uuid import UUID
 
 from hereabouts.core.pagination import Page
 from hereabouts.core.schemas import Schema, StorableText, constrain_text
+from hereabouts.core.text import VisibleText
 
 
 class CommentRequest(Schema):
     """A repeated `idempotencyKey` returns the comment that the key created."""
 
-    text: Annotated[str, constrain_text(1, 500), StorableText]
+    text: Annotated[str, constrain_text(1, 500), StorableText, VisibleText]
     idempotency_key: UUID | None = None
 
 

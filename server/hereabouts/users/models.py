@@ -8,19 +8,23 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 from hereabouts.auth.models import Account
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import Base
+from hereabouts.core.text import collapse_whitespace, simplify_characters
 from hereabouts.media.models import build_thumb_url
 
 HANDLE_PATTERN = r"^[a-z0-9_.]{3,20}$"
 HANDLE_CHANGE_INTERVAL = timedelta(days=30)
 
-# Letters with a stroke or without a dot, and the curly apostrophe, have no Unicode decomposition.
-UNDECOMPOSED_FORMS = str.maketrans("øłđħ\u0131\u2019", "oldhi'")
+# Letters with a stroke or without a dot have no Unicode decomposition.
+UNDECOMPOSED_FORMS = str.maketrans("øłđħ\u0131", "oldhi")
 
 
 def fold_search_text(text: str) -> str:
-    """Remove case and accents, so that "José" and "jose" compare equal."""
-    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(UNDECOMPOSED_FORMS)
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    """Remove case, accents and repeated spaces, so that "José" and "jose" compare equal."""
+    decomposed = unicodedata.normalize("NFD", simplify_characters(text)).casefold()
+    unaccented = "".join(
+        character for character in decomposed if not unicodedata.combining(character)
+    )
+    return collapse_whitespace(unaccented.translate(UNDECOMPOSED_FORMS))
 
 
 class User(Base):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, select
 from sqlalchemy.orm import aliased
 
 from hereabouts.core.database import db
@@ -17,7 +17,7 @@ from hereabouts.users.schemas import UserPage, UserSchema
 ViewerFollow = aliased(Follow, name="viewer_follows")
 
 
-def match_visible_users(viewer_id: UUID) -> ColumnElement[bool]:
+def match_visible_users(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return and_(~User.is_hidden, exclude_blocked_users(viewer_id, User.id))
 
 

@@ -2,10 +2,11 @@ from datetime import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import BeforeValidator, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, StringConstraints
 
 from hereabouts.core.pagination import Page
 from hereabouts.core.schemas import Schema, StorableText, constrain_text
+from hereabouts.core.text import VisibleText, collapse_whitespace
 from hereabouts.users.models import HANDLE_PATTERN
 
 
@@ -16,7 +17,9 @@ def normalize_handle(value: Any) -> Any:
 Handle = Annotated[
     str, StringConstraints(pattern=HANDLE_PATTERN), BeforeValidator(normalize_handle)
 ]
-DisplayName = Annotated[str, constrain_text(1, 40), StorableText]
+DisplayName = Annotated[
+    str, constrain_text(1, 40), StorableText, VisibleText, AfterValidator(collapse_whitespace)
+]
 Bio = Annotated[str, constrain_text(0, 160), StorableText]
 
 

@@ -14,6 +14,7 @@ from sqlalchemy import ColumnElement, Select, false, func, literal, select, tupl
 from hereabouts.core.database import db
 from hereabouts.core.pagination import PAGE_SIZE, PageQuery, decode_cursor, split_page
 from hereabouts.core.schemas import StorableText, constrain_text
+from hereabouts.core.text import simplify_characters
 from hereabouts.users.models import User, fold_search_text
 from hereabouts.users.queries import build_user_page, match_visible_users, select_user_details
 from hereabouts.users.schemas import UserPage
@@ -64,7 +65,7 @@ def select_matches(
 
 
 def search_users(viewer_id: UUID, text: str, cursor: str | None) -> UserPage:
-    text = text.removeprefix("@")
+    text = simplify_characters(text).removeprefix("@").strip()
     prefix = fold_search_text(text)
     if len(text) < SEARCH_MIN_LENGTH or not prefix:
         return UserPage(items=[], next_cursor=None)

@@ -40,6 +40,29 @@ def test_case_and_whitespace_in_the_address_give_the_same_account(client, reques
     assert response.json["user"]["id"] == ana.id
 
 
+@pytest.mark.parametrize(
+    ("email", "expected"),
+    [
+        ("\u202aana@example.com\u202c", "ana@example.com"),
+        ("ana@example.com\u200b", "ana@example.com"),
+        ("\uff41na\uff20example.com", "ana@example.com"),
+        ("o\u2019neil@example.com", "o'neil@example.com"),
+        ("\u0130pek@example.com", "ipek@example.com"),
+    ],
+    ids=[
+        "direction marks",
+        "zero-width space",
+        "full width",
+        "curly apostrophe",
+        "Turkish capital",
+    ],
+)
+def test_code_goes_to_the_address_without_keyboard_artefacts(request_code, inbox, email, expected):
+    request_code(email)
+
+    assert inbox[-1]["to"] == expected
+
+
 @pytest.mark.parametrize("template", ["{} {}", "{}-{}", " {}{}\n"])
 def test_pasted_code_with_separators_is_accepted(client, request_code, template):
     code = request_code()

@@ -40,7 +40,7 @@ def test_text_is_trimmed_and_otherwise_kept(ben, spot, comments_path, text):
     assert fetch_items(ben, comments_path)[0]["text"] == text
 
 
-@pytest.mark.parametrize("text", ["", " \n ", "🦊" * 501, "a\x00b", "\ud83e", None])
+@pytest.mark.parametrize("text", ["", " \n ", "\ufffc", "🦊" * 501, "a\x00b", "\ud83e", None])
 def test_invalid_text_is_refused(ben, spot, text):
     response = send_comment(ben, spot, text)
 

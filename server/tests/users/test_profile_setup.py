@@ -25,6 +25,16 @@ def test_handle_is_trimmed_lowercased_and_loses_its_at_sign(account):
     assert set_up_profile(account, handle=" @New.Comer ").json["handle"] == "new.comer"
 
 
+def test_pasted_display_name_becomes_one_line(account):
+    assert set_up_profile(account, displayName="Ana\r\n\tSilva").json["displayName"] == "Ana Silva"
+
+
+def test_display_name_keeps_the_joiners_of_an_emoji(account):
+    name = "\U0001f469\u200d\U0001f680"
+
+    assert set_up_profile(account, displayName=name).json["displayName"] == name
+
+
 def test_handle_that_differs_only_in_case_is_taken(account, ana):
     response = set_up_profile(account, handle="Trail_Ana")
 
@@ -39,6 +49,7 @@ def test_handle_that_differs_only_in_case_is_taken(account, ana):
         ("handle", "trail ana"),
         ("handle", "añadir"),
         ("displayName", "  "),
+        ("displayName", "\u200b\u3164"),
         ("displayName", "a" * 41),
         ("displayName", "a\x00b"),
         ("displayName", "\ud83d"),

@@ -13,6 +13,18 @@ def test_handle_or_name_prefix_finds_the_user(ana, ben, text):
     assert search_handles(ben, text) == ["trail_ana"]
 
 
+@pytest.mark.parametrize("text", ["@ tra", "\uff20tra", "\u202a@trail_ana\u202c"], ids=ascii)
+def test_at_sign_is_ignored_as_keyboards_and_the_clipboard_give_it(ana, ben, text):
+    assert search_handles(ben, text) == ["trail_ana"]
+
+
+@pytest.mark.parametrize(("name", "text"), [("Mary  Ann", "mary a"), ("Mary Ann", "mary  a")])
+def test_repeated_spaces_are_ignored(ana, create_member, name, text):
+    create_member("someone", displayName=name)
+
+    assert search_handles(ana, text) == ["someone"]
+
+
 @pytest.mark.parametrize("text", ["", "t", "@t", " t ", "\u0301\u0301"])
 def test_text_below_two_characters_finds_nobody(ana, ben, text):
     assert search_handles(ben, text) == []
