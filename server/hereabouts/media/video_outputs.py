@@ -62,8 +62,10 @@ def normalize_frames(frames: FilterableStream, stream: Stream) -> FilterableStre
     if not stream.is_hdr:
         return frames
     return (
+        # HDR video uses BT.2020 (ITU-R BT.2100). zscale fails if a re-encoder dropped those tags.
+        frames.filter("setparams", color_primaries="bt2020", colorspace="bt2020nc")
         # 203 cd/m² is the reference white of HDR video (ITU-R BT.2408).
-        frames.filter("zscale", transfer="linear", npl=203)
+        .filter("zscale", transfer="linear", npl=203)
         .filter("format", "gbrpf32le")
         .filter("zscale", primaries="bt709")
         .filter("tonemap", "mobius", param=0.6, desat=0)
@@ -75,7 +77,8 @@ def normalize_frames(frames: FilterableStream, stream: Stream) -> FilterableStre
 def build_poster_output(source: VideoFile, path: Path) -> OutputStream:
     stream = source.video.stream
     # A separate input stops decoding after one frame while another output reads the whole file.
-    frames = open_input(source.path, threads=1)[str(stream.index)]
+    # The search for stream information would decode several frames first.
+    frames = open_input(source.path, threads=1, nofind_stream_info=None)[str(stream.index)]
     poster = normalize_frames(frames, stream)
     return poster.output(str(path), vframes=1, pix_fmt="rgb24", fps_mode="vfr")
 

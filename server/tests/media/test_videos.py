@@ -164,6 +164,14 @@ def test_10_bit_hdr_is_tone_mapped(convert_video, transfer):
     assert_displayed(video, (1280, 720))
 
 
+def test_hdr_that_is_tagged_only_with_its_transfer_function_is_accepted(convert_video):
+    options = f"{HEVC} -pix_fmt yuv420p10le -color_trc arib-std-b67"
+
+    video = convert_video(generate_video(options, duration_sec=0.1))
+
+    assert video.streams[0]["color_transfer"] == "bt709"
+
+
 @pytest.mark.parametrize(
     ("matrix", "size", "colors"),
     [
