@@ -3,6 +3,7 @@
 import csv
 import math
 import tomllib
+from collections import defaultdict
 from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -65,22 +66,61 @@ def plan_landmark_spots(content: Content) -> Iterator[PlannedSpot]:
         )
 
 
-def plan_area_spots(content: Content, area: Area, random: Random) -> Iterator[PlannedSpot]:
-    photo_names = content.photo_groups[area.photos]
-    photo_names = random.sample(photo_names, len(photo_names))
-    for index in range(area.spot_count):
-        photo_name = photo_names[index % len(photo_names)]
-        is_video = photo_name in content.chicago_video_photos and random.random() < VIDEO_SHARE
-        offset_degrees = area.radius_m * math.sqrt(random.random()) / METRES_PER_DEGREE
-        bearing = random.uniform(0, math.tau)
-        lng_offset = offset_degrees * math.sin(bearing) / math.cos(math.radians(area.lat))
-        yield PlannedSpot(
-            author_handle=random.choice(content.chicago_authors),
-            capture=Capture(photo_name, is_video),
-            caption=random.choice([*content.captions[photo_name], ""]),
-            lat=round(area.lat + offset_degrees * math.cos(bearing), 6),
-            lng=round(area.lng + lng_offset, 6),
-        )
+def plan_area_spot(
+    content: Content, area: Area, author_handle: str, photo_name: str, random: Random
+) -> PlannedSpot:
+    is_video = photo_name in content.chicago_video_photos and random.random() < VIDEO_SHARE
+    offset_degrees = area.radius_m * math.sqrt(random.random()) / METRES_PER_DEGREE
+    bearing = random.uniform(0, math.tau)
+    lng_offset = offset_degrees * math.sin(bearing) / math.cos(math.radians(area.lat))
+    return PlannedSpot(
+        author_handle=author_handle,
+        capture=Capture(photo_name, is_video),
+        caption=random.choice([*content.captions[photo_name], ""]),
+        lat=round(area.lat + offset_degrees * math.cos(bearing), 6),
+        lng=round(area.lng + lng_offset, 6),
+    )
+
+
+def choose_photo(photo_names: list[str], timelines: list[list[str]]) -> str:
+    """Return the photo whose latest use in any of `timelines` is the furthest back."""
+
+    def count_spots_since_use(photo_name: str) -> float:
+        distances = [
+            timeline[::-1].index(photo_name) for timeline in timelines if photo_name in timeline
+        ]
+        return min(distances, default=math.inf)
+
+    return max(photo_names, key=count_spots_since_use)
+
+
+def plan_spots(content: Content, random: Random) -> list[PlannedSpot]:
+    """Return the spots newest first, with equal photos apart in profiles, areas and the feed."""
+    sources: list[PlannedSpot | str] = list(plan_landmark_spots(content))
+    sources += [name for name, area in content.areas.items() for _ in range(area.spot_count)]
+    random.shuffle(sources)
+
+    plans = []
+    all_photos: list[str] = []
+    photos_by_author: dict[str, list[str]] = defaultdict(list)
+    photos_by_area: dict[str, list[str]] = defaultdict(list)
+    for source in sources:
+        if isinstance(source, PlannedSpot):
+            plan = source
+        else:
+            area, author_handle = content.areas[source], random.choice(content.chicago_authors)
+            timelines = [all_photos, photos_by_author[author_handle], photos_by_area[source]]
+            photo_name = choose_photo(content.photo_groups[area.photos], timelines)
+            photos_by_area[source].append(photo_name)
+            plan = plan_area_spot(content, area, author_handle, photo_name, random)
+        plans.append(plan)
+        all_photos.append(plan.capture.photo_name)
+        photos_by_author[plan.author_handle].append(plan.capture.photo_name)
+    return plans
+
+
+def read_content() -> Content:
+    return Content.model_validate(tomllib.loads(CONTENT_PATH.read_text(encoding="utf-8")))
 
 
 def seed_spots(
@@ -90,11 +130,7 @@ def seed_spots(
     set_time: Callable[[datetime], None],
 ) -> None:
     random = Random(1)
-    content = Content.model_validate(tomllib.loads(CONTENT_PATH.read_text(encoding="utf-8")))
-    plans = list(plan_landmark_spots(content))
-    for area in content.areas.values():
-        plans.extend(plan_area_spots(content, area, random))
-    random.shuffle(plans)
+    plans = plan_spots(read_content(), random)
     library.process_concurrently(plan.capture for plan in plans)
 
     for index, plan in enumerate(plans):
