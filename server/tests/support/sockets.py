@@ -1,10 +1,12 @@
 """Real Socket.IO clients, connected to the application on the loopback interface."""
 
+from functools import partialmethod
 from queue import Queue
 from threading import Event, Thread
 
 import pytest
 import socketio
+from websocket import WebSocket
 from werkzeug.serving import make_server
 
 EVENT_TIMEOUT_SEC = 10
@@ -35,8 +37,10 @@ class SocketClient:
 
 
 @pytest.fixture
-def open_socket(app):
+def open_socket(app, monkeypatch):
     """Return a `SocketClient` that presented `auth`. Its `refusal` is set if it was refused."""
+    # `close` waits 3 s by default for a reply that the client's reader thread has already taken.
+    monkeypatch.setattr(WebSocket, "close", partialmethod(WebSocket.close, timeout=0.05))
     server = make_server("127.0.0.1", 0, app, threaded=True)
     Thread(target=server.serve_forever, args=[0.01]).start()
     sockets = []
