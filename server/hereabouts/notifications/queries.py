@@ -1,9 +1,10 @@
 """Which notifications a recipient may see, and their API representation."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, func, or_, select, type_coerce
+from sqlalchemy import Select, SQLColumnExpression, Uuid, bindparam, func, or_, select, type_coerce
 
 from hereabouts.comments.models import Comment
 from hereabouts.core.database import db
@@ -17,7 +18,9 @@ from hereabouts.users.models import User
 from hereabouts.users.queries import match_visible_users
 
 
-def select_visible_notifications(recipient_id: UUID) -> Select[Notification]:
+def select_visible_notifications(
+    recipient_id: UUID | SQLColumnExpression[UUID],
+) -> Select[Notification]:
     comment_id = type_coerce(Notification.comment_id, Uuid[UUID]())
     return (
         select(Notification)
@@ -33,7 +36,9 @@ def select_visible_notifications(recipient_id: UUID) -> Select[Notification]:
     )
 
 
-def select_notification_details(recipient_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_notification_details(
+    recipient_id: UUID | SQLColumnExpression[UUID],
+) -> Select[*tuple[Any, ...]]:
     """Select the visible notifications as the rows that `build_notification_schema` takes."""
     spot_media_id = select(Spot.media_id).where(Spot.id == Notification.spot_id)
     comment_text = select(Comment.text).where(Comment.id == Notification.comment_id)
@@ -63,10 +68,16 @@ def build_notification_schema(row: Any) -> NotificationSchema:
     )
 
 
+# Building the statement takes longer than running it.
+@cache
+def build_notification_query() -> Select[*tuple[Any, ...]]:
+    details = select_notification_details(bindparam("recipient_id", type_=Uuid[UUID]()))
+    return details.where(Notification.id == bindparam("notification_id"))
+
+
 def find_notification(recipient_id: UUID, notification_id: UUID) -> NotificationSchema | None:
-    row = db.session.execute(
-        select_notification_details(recipient_id).where(Notification.id == notification_id)
-    ).one_or_none()
+    parameters = {"recipient_id": recipient_id, "notification_id": notification_id}
+    row = db.session.execute(build_notification_query(), parameters).one_or_none()
     return None if row is None else build_notification_schema(row)
 
 

@@ -1,8 +1,18 @@
 """Which spots a viewer may see, and their API representation."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    or_,
+    select,
+)
 from sqlalchemy.orm import joinedload
 
 from hereabouts.core.context import build_public_url
@@ -23,7 +33,7 @@ def match_visible_spots(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
     )
 
 
-def select_spot_details(viewer_id: UUID) -> Select[Spot, ReactionValue]:
+def select_spot_details(viewer_id: UUID | SQLColumnExpression[UUID]) -> Select[Spot, ReactionValue]:
     """Select the arguments of `build_spot_schema`. The caller adds the visibility condition."""
     viewer_reaction = select(Reaction.value).where(
         Reaction.spot_id == Spot.id, Reaction.user_id == viewer_id
@@ -63,13 +73,19 @@ def build_spot_schema(spot: Spot, viewer_reaction: ReactionValue | None) -> Spot
     )
 
 
-def get_spot(viewer_id: UUID, spot_id: UUID) -> SpotSchema:
+# Building the statement takes longer than running it.
+@cache
+def build_spot_query() -> Select[Spot, ReactionValue]:
+    viewer_id = bindparam("viewer_id", type_=Uuid[UUID]())
     is_own_upload = and_(Spot.author_id == viewer_id, Spot.status == SpotStatus.UPLOADING)
-    row = db.session.execute(
-        select_spot_details(viewer_id).where(
-            Spot.id == spot_id, or_(match_visible_spots(viewer_id), is_own_upload)
-        )
-    ).one_or_none()
+    return select_spot_details(viewer_id).where(
+        Spot.id == bindparam("spot_id"), or_(match_visible_spots(viewer_id), is_own_upload)
+    )
+
+
+def get_spot(viewer_id: UUID, spot_id: UUID) -> SpotSchema:
+    parameters = {"viewer_id": viewer_id, "spot_id": spot_id}
+    row = db.session.execute(build_spot_query(), parameters).one_or_none()
     if row is None:
         raise NotFoundError("spot", spot_id)
     return build_spot_schema(*row)
