@@ -81,6 +81,8 @@ def configure_queues(
             }
             for name, interval in periodic_task_intervals.items()
         },
+        # The default scheduler writes its state to a file in the working directory.
+        beat_scheduler="celery.beat:Scheduler",
         task_queues=[Queue(name, routing_key=name) for name in QUEUE_TIMEOUTS_SEC],
         task_default_queue=DEFAULT_QUEUE,
         task_ignore_result=True,
