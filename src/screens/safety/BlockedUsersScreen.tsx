@@ -3,16 +3,18 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { unblockUser, useBlockedUsers } from '../../api/blocks';
 import type { User } from '../../api/users';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/AppText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { UserRow } from '../../components/UserRow';
+import { useTheme } from '../../styles/useTheme';
+import { BlockedUserRow } from './components/BlockedUserRow';
 
 export function BlockedUsersScreen(): ReactElement {
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useBlockedUsers();
@@ -24,19 +26,20 @@ export function BlockedUsersScreen(): ReactElement {
       <PagedList
         query={query}
         renderItem={({ item }) => (
-          <UserRow
-            user={item}
-            trailing={
-              <Button
-                label="Unblock"
-                aria-label={`Unblock @${item.handle}`}
-                variant="secondary"
-                size="pill"
-                onPress={() => setSelectedUser(item)}
-              />
-            }
-          />
+          <BlockedUserRow user={item} onUnblock={() => setSelectedUser(item)} />
         )}
+        ListHeaderComponent={
+          query.data?.pages.some(page => page.items.length > 0) ? (
+            <AppText
+              variant="caption"
+              color="foreground-muted"
+              style={tw`px-5 pt-1 pb-2`}
+            >
+              You and these people can't see each other. Tap a name to report
+              the account.
+            </AppText>
+          ) : null
+        }
         skeleton={<RowsSkeleton rowCount={3} />}
         empty={
           <EmptyState

@@ -12,6 +12,7 @@ export interface ReportSubject {
   id: string;
   userId: string;
   userHandle: string;
+  isUserBlocked?: boolean;
 }
 
 export interface ReportDraft {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { NETWORK_FAILURE } from '../../fakes/server';
 import { buildUser, OTHER_USER_ID } from '../../support/builders';
 import { answerDialog, pressButton } from '../../support/capture';
-import { renderSettings } from '../../support/settings';
+import { renderSettings, selectMenuItem } from '../../support/settings';
 import { buildPageReply } from '../../support/social';
 
 beforeEach(() => jest.useFakeTimers());
@@ -67,4 +67,21 @@ test('a failed Unblock shows the error and keeps the row', async () => {
 
   expect(screen.getByText(/Can't reach Hereabouts/)).toBeOnTheScreen();
   expect(screen.getByText('Theo Marsh')).toBeOnTheScreen();
+});
+
+test('a blocked account can still be reported, without a second offer to block', async () => {
+  await renderSettings({
+    routes: {
+      'GET /me/blocks': buildPageReply([buildUser()]),
+      'POST /reports': { status: 201 },
+    },
+  });
+  await pressButton('Blocked people');
+
+  await selectMenuItem(/Theo Marsh/, 'Report account');
+  await pressButton('Bullying or harassment');
+  await pressButton('Send report');
+
+  expect(screen.getByText('Thanks for telling us')).toBeOnTheScreen();
+  expect(screen.queryByText(/Also block/)).toBeNull();
 });

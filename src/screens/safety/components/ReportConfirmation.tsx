@@ -15,7 +15,7 @@ interface ReportConfirmationProps {
 }
 
 export function ReportConfirmation({
-  subject: { type, userHandle },
+  subject: { type, userHandle, isUserBlocked },
   onBlock,
   onDone,
 }: ReportConfirmationProps): ReactElement {
@@ -33,12 +33,14 @@ export function ReportConfirmation({
         description={`${effect} The outcome will be in Settings, under My reports.`}
       />
       <View style={tw`gap-2 px-5`}>
-        <Button
-          label={`Also block @${userHandle}`}
-          icon="account-cancel-outline"
-          variant="secondary"
-          onPress={onBlock}
-        />
+        {!isUserBlocked && (
+          <Button
+            label={`Also block @${userHandle}`}
+            icon="account-cancel-outline"
+            variant="secondary"
+            onPress={onBlock}
+          />
+        )}
         <Button label="Done" onPress={onDone} />
       </View>
     </ScrollView>

@@ -43,13 +43,15 @@ export function useSafetyMenu({
       isDestructive: true,
       onPress: () => setAction('report'),
     },
-    {
+  ];
+  if (!subject.isUserBlocked) {
+    items.push({
       icon: 'account-cancel-outline',
       label: `Block @${subject.userHandle}`,
       isDestructive: true,
       onPress: () => setAction('block'),
-    },
-  ];
+    });
+  }
 
   return {
     items: subject.userId === viewerId ? [] : items,
