@@ -10,32 +10,19 @@ from enum import StrEnum
 from pathlib import Path
 from typing import Any, ClassVar
 
-from flask import Flask, Response, has_request_context
+from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.orm import DeclarativeBase
 
 from hereabouts.core.circuit_breaker import DependencyError
+from hereabouts.core.connections import open_connection
 from hereabouts.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
-
-CONNECTION_ARGUMENTS = {
-    "connect_timeout": 2,
-    # These three end the wait for a server whose machine has vanished.
-    "keepalives_idle": 5,
-    "keepalives_interval": 1,
-    "tcp_user_timeout": 8000,
-}
-# JIT compilation takes longer than any query here. With keepalive, the server releases the locks
-# of a client whose machine has vanished.
-SESSION_OPTIONS = (
-    "-c timezone=UTC -c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5"
-)
-REQUEST_STATEMENT_TIMEOUT_SEC = 10
 
 
 class Base(DeclarativeBase):
@@ -87,14 +74,6 @@ def commit_successful_request(response: Response) -> Response:
     return response
 
 
-def set_session_options(
-    _dialect: object, _record: object, _arguments: object, parameters: dict[str, Any]
-) -> None:
-    # Jobs, commands and migrations run in other processes than requests, and may take longer.
-    timeout_sec = REQUEST_STATEMENT_TIMEOUT_SEC if has_request_context() else 0
-    parameters["options"] = f"{SESSION_OPTIONS} -c statement_timeout={timeout_sec}s"
-
-
 def configure_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
@@ -104,10 +83,9 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "pool_size": 8,
         "max_overflow": 8,
         "pool_timeout": 5,
-        "connect_args": CONNECTION_ARGUMENTS,
     }
     db.init_app(app)
     with app.app_context():
-        event.listen(db.engine, "do_connect", set_session_options)
+        event.listen(db.engine, "do_connect", open_connection)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(commit_successful_request)

@@ -10,7 +10,8 @@ from hereabouts.app import create_app
 from hereabouts.core.database import Base, db
 
 MEMBER_ROWS = """
-    INSERT INTO accounts (id, email, created_at) VALUES (gen_random_uuid(), 'ana@example.com', now());
+    INSERT INTO accounts (id, email, created_at)
+    VALUES (gen_random_uuid(), 'ana@example.com', now());
     INSERT INTO users (id, handle, display_name, name_lower, bio, spot_count, follower_count,
         following_count, notify_enabled, is_hidden, created_at)
     SELECT id, 'trail_ana', 'Ana', 'ana', '', 0, 0, 0, true, false, now() FROM accounts

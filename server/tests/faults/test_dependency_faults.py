@@ -6,7 +6,7 @@ import pytest
 from PIL import Image
 from sqlalchemy import text
 
-from hereabouts.core import mail
+from hereabouts.core import connections, mail
 from hereabouts.core.api import allow_public_access
 from hereabouts.core.database import db
 from tests.support.spots import upload_file
@@ -40,6 +40,17 @@ def test_connecting_to_a_hanging_postgresql_times_out(proxies, client):
     proxies.database.state = "hanging"
 
     assert client.get("/health").status_code == 503
+
+
+def test_open_connection_to_a_hanging_postgresql_times_out(proxies, client, monkeypatch):
+    client.get("/health")
+    proxies.database.state = "hanging"
+    with monkeypatch.context() as patch:
+        patch.setattr(connections, "REPLY_TIMEOUT_SEC", 0.2)
+        response = client.get("/health")
+    proxies.database.state = "up"
+
+    assert (response.status_code, client.get("/health").status_code) == (503, 200)
 
 
 @pytest.mark.parametrize("condition_name", ["disk_full", "read_only_sql_transaction"])
