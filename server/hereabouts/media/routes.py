@@ -17,19 +17,27 @@ UPLOAD_MAX_FORM_PARTS = 10
 blueprint = Blueprint("media", __name__)
 
 
+class MissingFileError(ApiError):
+    def __init__(self) -> None:
+        message = "the body must be multipart/form-data with the field file"
+        super().__init__(422, "invalid_request", message, fields={"file": "missing"})
+
+
 @blueprint.before_request
 def admit_upload() -> None:
     """Apply the upload's limits before `api_endpoint` reads the body."""
     if request.method != "POST":
         return
     if request.mimetype != "multipart/form-data":
-        message = "the body must be multipart/form-data with the field file"
-        raise ApiError(422, "invalid_request", message, fields={"file": "missing"})
+        raise MissingFileError
     consume_rate_limit("uploads", get_viewer().id)
     request.max_content_length = UPLOAD_MAX_BYTES + JSON_BODY_MAX_BYTES
     request.max_form_parts = UPLOAD_MAX_FORM_PARTS
     # A slow upload must not hold the connection that authenticated it.
     commit_transaction()
+    # spectree would serialise the invalid form as JSON, which fails for a file or an unnamed part.
+    if "file" not in request.files:
+        raise MissingFileError
 
 
 @blueprint.errorhandler(RequestEntityTooLarge)

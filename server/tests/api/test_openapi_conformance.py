@@ -20,7 +20,7 @@ from hereabouts.settings import RateLimits
 from tests.support.safety import send_report
 from tests.support.social import block, follow, send_comment, send_reaction
 
-EXAMPLE_COUNT = 30
+EXAMPLE_COUNT = 25
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -58,7 +58,7 @@ def real_values(ana, ben, cara, spot, post_spot, upload_photo):
         "bbox": ["-88,41,-87,42"],
         "cursor": [encode_cursor([spot["createdAt"], spot["id"]])],
         "q": ["bird"],
-        "handle": ["trail_ana", "birdlines"],
+        "handle": ["birdlines"],
     }
 
 

@@ -178,3 +178,14 @@ def test_full_disk_answers_503_and_leaves_no_file(
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
     assert count_stored_media() == (0, 0)
+
+
+@pytest.mark.parametrize(
+    "disposition", ['name="photo"; filename="a.jpg"', 'name="file"', 'filename="a.jpg"', ""]
+)
+def test_form_without_a_file_part_names_the_field(ana, disposition):
+    body = f"--b\r\nContent-Disposition: form-data; {disposition}\r\n\r\nabc\r\n--b--\r\n"
+
+    response = ana.post("/media", data=body, content_type="multipart/form-data; boundary=b")
+
+    assert (response.status_code, response.json["fields"]) == (422, {"file": "missing"})
