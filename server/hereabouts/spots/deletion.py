@@ -1,19 +1,35 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError
+from hereabouts.core.rate_limits import consume_rate_limit
 from hereabouts.media.attachments import remove_media
-from hereabouts.spots.creation import lock_author
 from hereabouts.spots.models import RemovedSpot, Spot, SpotStatus
 from hereabouts.spots.queries import get_spot
+from hereabouts.users.locks import lock_user, lock_viewer
 
 
 def delete_own_spot(viewer_id: UUID, spot_id: UUID) -> None:
     if get_spot(viewer_id, spot_id).author_id != viewer_id:
         raise ApiError(403, "not_spot_owner", f"only the author can delete spot {spot_id}")
     delete_spot(spot_id)
+
+
+def cancel_spot_creation(author_id: UUID, idempotency_key: UUID) -> None:
+    """Delete the key's spot, or retire the key so that a delayed request creates none."""
+    key = {"author_id": author_id, "idempotency_key": idempotency_key}
+    spot_id_query = select(Spot.id).filter_by(**key)
+    # An existing spot is locked before its author. Otherwise, wait for a creation in progress.
+    if db.session.scalar(spot_id_query) is None:
+        lock_viewer(author_id)
+    if spot_id := db.session.scalar(spot_id_query):
+        delete_spot(spot_id)
+    elif db.session.scalar(select(RemovedSpot.id).filter_by(**key)) is None:
+        consume_rate_limit("spots", author_id)
+        db.session.execute(insert(RemovedSpot).values(id=uuid4(), **key).on_conflict_do_nothing())
 
 
 def delete_spot(spot_id: UUID) -> None:
@@ -26,7 +42,7 @@ def delete_spot(spot_id: UUID) -> None:
     if spot is None:
         return
 
-    author = lock_author(spot.author_id)
+    author = lock_user(spot.author_id)
     if spot.status is not SpotStatus.UPLOADING:
         author.spot_count -= 1
     db.session.add(

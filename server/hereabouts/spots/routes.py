@@ -19,6 +19,14 @@ def create_spot(json: SpotCreationRequest) -> tuple[SpotSchema, int]:
     return queries.get_spot(viewer_id, spot.id), 201 if is_created else 200
 
 
+@blueprint.delete("/spot-creations/<uuid:idempotency_key>")
+@api_endpoint({204: None})
+def cancel_spot_creation(idempotency_key: UUID) -> NoContent:
+    """Leave the viewer no spot with this key, whether its `POST /spots` has arrived or not."""
+    deletion.cancel_spot_creation(get_viewer().id, idempotency_key)
+    return NO_CONTENT
+
+
 @blueprint.delete("/spots/<uuid:spot_id>")
 @api_endpoint({204: None})
 def delete_spot(spot_id: UUID) -> NoContent:

@@ -1,5 +1,7 @@
 """No request of `ben` changes or deletes data of `ana`, whichever of her ids it names."""
 
+from uuid import uuid4
+
 import pytest
 
 from hereabouts.core.api import Access, get_view_access
@@ -27,6 +29,7 @@ def request_bodies(ana, ben, cara, spot, upload_photo, build_spot_body, create_m
         "POST /me/push-tokens": {"token": "installation-of-ben"},
         "POST /spots": build_spot_body(ben, mediaId=media_id),
         "DELETE /spots/<uuid:spot_id>": {},
+        "DELETE /spot-creations/<uuid:idempotency_key>": {},
         "POST /spots/<uuid:spot_id>/reaction": {"value": "dislike"},
         "POST /spots/<uuid:spot_id>/comments": {"text": "Hello"},
         "DELETE /comments/<uuid:comment_id>": {},
@@ -68,10 +71,24 @@ def test_every_write_route_is_covered(write_routes, request_bodies):
 
 
 def test_no_write_route_changes_another_users_rows(
-    ana, ben, spot, write_routes, request_bodies, read_rows_without_ben, find_wrong_counts
+    ana,
+    ben,
+    spot,
+    post_spot,
+    write_routes,
+    request_bodies,
+    read_rows_without_ben,
+    find_wrong_counts,
 ):
     comment_id = send_comment(ana, spot).json["id"]
-    path_values = {"user_id": ana.id, "spot_id": spot["id"], "comment_id": comment_id}
+    idempotency_key = str(uuid4())
+    post_spot(ana, idempotencyKey=idempotency_key)
+    path_values = {
+        "user_id": ana.id,
+        "spot_id": spot["id"],
+        "comment_id": comment_id,
+        "idempotency_key": idempotency_key,
+    }
     expected_rows = read_rows_without_ben()
 
     for name, body in request_bodies.items():
