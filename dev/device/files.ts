@@ -33,6 +33,7 @@ export async function createFileService(): Promise<FileService> {
     },
     getUri: fileName => urisByFileName.get(fileName) ?? `data:,${fileName}`,
     listFileNames: async () => [...urisByFileName.keys()],
+    getSizeBytes: async uri => readFile(uri).size,
     async remove(uri) {
       deleteFile(uri);
       for (const [fileName, fileUri] of urisByFileName) {

@@ -1,5 +1,4 @@
 import { apiClient } from './client';
-import { getApiErrorCode } from './errors';
 import type { Schemas } from './types';
 
 /** A repeated `idempotencyKey` returns the spot that it created. */
@@ -20,13 +19,9 @@ export async function fetchCreatedSpot(
   return response.data;
 }
 
-/** Deletes a spot that waits for its transcode, so that it never becomes live. */
-export async function cancelSpotCreation(spotId: string): Promise<void> {
-  try {
-    await apiClient.delete(`/spots/${spotId}`);
-  } catch (error) {
-    if (getApiErrorCode(error) !== 'spot_not_found') {
-      throw error;
-    }
-  }
+/** Deletes the spot of `idempotencyKey`, or prevents its creation if there is none yet. */
+export async function cancelSpotCreation(
+  idempotencyKey: string,
+): Promise<void> {
+  await apiClient.delete(`/spot-creations/${idempotencyKey}`);
 }

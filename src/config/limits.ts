@@ -12,6 +12,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+export const MEDIA_MAX_BYTES = 25_000_000;
 export const PHOTO_MAX_EDGE_PX = 2048;
 export const PHOTO_JPEG_QUALITY = 80;
 export const VIDEO_MAX_DURATION_SEC = 15;

@@ -25,6 +25,8 @@ export interface FileService {
   persist(sourceUri: string, fileName: string): Promise<void>;
   getUri(fileName: string): string;
   listFileNames(): Promise<string[]>;
+  /** Rejects with `file_missing`. */
+  getSizeBytes(uri: string): Promise<number>;
   /** Deletes a temporary or persistent file. A missing file is not an error. */
   remove(uri: string): Promise<void>;
   /** Resolves for every HTTP status. Rejects with `network`, `cancelled` or `file_missing`. */

@@ -29,14 +29,22 @@ export interface PendingUpload {
   errorCode: string | null;
 }
 
+/** A discarded capture that the server has not been told about. */
+export type Cancellation = Pick<PendingUpload, 'idempotencyKey' | 'userId'>;
+
 interface UploadQueueState {
   /** Oldest first, for every account. Signing out keeps them. */
   uploads: PendingUpload[];
+  cancellations: Cancellation[];
   /** The accounts that confirmed that a spot's location is public. */
   consentingUserIds: string[];
 }
 
-const initialState: UploadQueueState = { uploads: [], consentingUserIds: [] };
+const initialState: UploadQueueState = {
+  uploads: [],
+  cancellations: [],
+  consentingUserIds: [],
+};
 
 export const uploadQueueSlice = createSlice({
   name: 'uploadQueue',
@@ -60,10 +68,22 @@ export const uploadQueueSlice = createSlice({
         upload => upload.idempotencyKey !== action.payload,
       );
     },
+    addCancellation(state, action: PayloadAction<Cancellation>) {
+      state.cancellations.push(action.payload);
+    },
+    removeCancellation(state, action: PayloadAction<string>) {
+      state.cancellations = state.cancellations.filter(
+        ({ idempotencyKey }) => idempotencyKey !== action.payload,
+      );
+    },
     addLocationConsent(state, action: PayloadAction<string>) {
       state.consentingUserIds.push(action.payload);
     },
-    removeLocationConsent(state, action: PayloadAction<string>) {
+    /** Leaves the uploads, which are removed together with their files. */
+    removeAccountRecords(state, action: PayloadAction<string>) {
+      state.cancellations = state.cancellations.filter(
+        ({ userId }) => userId !== action.payload,
+      );
       state.consentingUserIds = state.consentingUserIds.filter(
         userId => userId !== action.payload,
       );
@@ -71,18 +91,25 @@ export const uploadQueueSlice = createSlice({
   },
   selectors: {
     selectAllUploads: state => state.uploads,
+    selectNextCancellation: (state, userId: string) =>
+      state.cancellations.find(cancellation => cancellation.userId === userId),
     selectHasLocationConsent: (state, userId: string) =>
       state.consentingUserIds.includes(userId),
   },
 });
 
 export const {
+  addCancellation,
   addLocationConsent,
   addUpload,
-  removeLocationConsent,
+  removeAccountRecords,
+  removeCancellation,
   removeUpload,
   updateUpload,
 } = uploadQueueSlice.actions;
 
-export const { selectAllUploads, selectHasLocationConsent } =
-  uploadQueueSlice.selectors;
+export const {
+  selectAllUploads,
+  selectHasLocationConsent,
+  selectNextCancellation,
+} = uploadQueueSlice.selectors;

@@ -33,7 +33,8 @@ function buildFileName(
  * and removed after it, so a crash can leave an orphan file but never an entry without a file.
  */
 export class CaptureStorage {
-  private readonly keysBeingAdded = new Set<string>();
+  /** The running `addUpload` calls, by idempotency key. */
+  private readonly additions = new Map<string, Promise<void>>();
 
   constructor(
     private readonly store: AppStore,
@@ -45,7 +46,7 @@ export class CaptureStorage {
   listUploads(): PendingUpload[] {
     return selectAllUploads(this.store.getState()).filter(
       ({ idempotencyKey, userId }) =>
-        userId === this.userId && !this.keysBeingAdded.has(idempotencyKey),
+        userId === this.userId && !this.additions.has(idempotencyKey),
     );
   }
 
@@ -53,8 +54,25 @@ export class CaptureStorage {
     return this.listUploads().find(upload => upload.idempotencyKey === key);
   }
 
-  /** Resolves when the file and the entry are on disk. Otherwise it stores neither. */
+  /**
+   * Resolves when the file and the entry are on disk. Otherwise it stores neither.
+   * A repeated key, as from a double tap, stores nothing more.
+   */
   async addUpload(sourceUri: string, newUpload: NewUpload): Promise<void> {
+    const key = newUpload.idempotencyKey;
+    if (!this.findUpload(key) && !this.additions.has(key)) {
+      const addition = this.writeUpload(sourceUri, newUpload).finally(() =>
+        this.additions.delete(key),
+      );
+      this.additions.set(key, addition);
+    }
+    await this.additions.get(key);
+  }
+
+  private async writeUpload(
+    sourceUri: string,
+    newUpload: NewUpload,
+  ): Promise<void> {
     const upload: PendingUpload = {
       ...newUpload,
       userId: this.userId,
@@ -68,7 +86,6 @@ export class CaptureStorage {
       stallCount: 0,
       errorCode: null,
     };
-    this.keysBeingAdded.add(upload.idempotencyKey);
     try {
       await this.files.persist(sourceUri, upload.fileName);
       this.store.dispatch(addUpload(upload));
@@ -77,8 +94,6 @@ export class CaptureStorage {
       // The caller needs the cause, not a second failure of the same disk.
       await this.removeUpload(upload).catch(() => {});
       throw error;
-    } finally {
-      this.keysBeingAdded.delete(upload.idempotencyKey);
     }
   }
 
@@ -114,7 +129,7 @@ export class CaptureStorage {
   async removeOrphanFiles(): Promise<void> {
     for (const fileName of await this.files.listFileNames()) {
       const keys = [
-        ...this.keysBeingAdded,
+        ...this.additions.keys(),
         ...selectAllUploads(this.store.getState()).map(
           upload => upload.idempotencyKey,
         ),

@@ -1,10 +1,7 @@
-import { cancelSpotCreation } from '../api/spotCreation';
 import type { Schemas } from '../api/types';
 import type { AppStore } from '../store/store';
-import {
-  removeLocationConsent,
-  type PendingUpload,
-} from '../store/uploadQueue';
+import { removeAccountRecords, type PendingUpload } from '../store/uploadQueue';
+import { CancellationQueue } from './CancellationQueue';
 import { CaptureStorage, type NewUpload } from './CaptureStorage';
 import { postUpload, type Attempt } from './postUpload';
 import { ProgressStore } from './ProgressStore';
@@ -27,6 +24,7 @@ export class UploadQueue {
   readonly progress = new ProgressStore();
 
   private readonly storage: CaptureStorage;
+  private readonly cancellations: CancellationQueue;
   private isStarted = false;
   private isPassRunning = false;
   private isPassRequested = false;
@@ -36,11 +34,13 @@ export class UploadQueue {
   constructor(private readonly options: UploadQueueOptions) {
     const { store, device, userId } = options;
     this.storage = new CaptureStorage(store, device.files, userId);
+    this.cancellations = new CancellationQueue(store, userId);
   }
 
   /** The API client must hold this account's token until `stop`. */
   start(): void {
     this.isStarted = true;
+    this.cancellations.start();
     for (const { idempotencyKey, state } of this.storage.listUploads()) {
       if (state !== 'failed') {
         this.storage.updateUpload(idempotencyKey, { state: 'queued' });
@@ -52,6 +52,7 @@ export class UploadQueue {
 
   stop(): void {
     this.isStarted = false;
+    this.cancellations.stop();
     clearTimeout(this.passTimer);
     this.latestAttempt?.controller.abort();
   }
@@ -73,18 +74,13 @@ export class UploadQueue {
     this.requestPass();
   }
 
-  /**
-   * Resolves to false if the capture has already been posted. Rejects, and keeps
-   * the capture, if its spot is being transcoded and cannot be deleted.
-   */
+  /** Needs no network. Resolves to false if the capture has already left the queue as posted. */
   async discardUpload(key: string): Promise<boolean> {
     const upload = this.storage.findUpload(key);
     if (!upload) {
       return false;
     }
-    if (upload.spotId) {
-      await cancelSpotCreation(upload.spotId);
-    }
+    this.cancellations.addKey(key);
     await this.removeUpload(upload);
     this.requestPass();
     return true;
@@ -93,7 +89,7 @@ export class UploadQueue {
   /** For account deletion. Makes no request, and also works after `stop`. */
   async removeAccountCaptures(): Promise<void> {
     const { store, userId } = this.options;
-    store.dispatch(removeLocationConsent(userId));
+    store.dispatch(removeAccountRecords(userId));
     await Promise.all(
       this.storage.listUploads().map(upload => this.removeUpload(upload)),
     );
@@ -101,6 +97,7 @@ export class UploadQueue {
 
   /** Attempts the waiting captures now, or directly after the running pass. */
   requestPass(): void {
+    this.cancellations.sendCancellations();
     this.isPassRequested = true;
     if (!this.isPassRunning) {
       this.runRequestedPasses().catch(this.recordError);

@@ -2,6 +2,7 @@ import { ApiError, getApiErrorCode } from '../api/errors';
 import { uploadMedia } from '../api/media';
 import { createSpot, fetchCreatedSpot } from '../api/spotCreation';
 import type { Schemas } from '../api/types';
+import { MEDIA_MAX_BYTES } from '../config/limits';
 import type { DeviceServices } from '../device/services';
 import type { PendingUpload } from '../store/uploadQueue';
 import type { CaptureStorage } from './CaptureStorage';
@@ -46,6 +47,19 @@ async function compressFile(attempt: Attempt): Promise<void> {
   }
 }
 
+/** A server that refuses a body may reset the connection, which the queue would retry for ever. */
+async function assertSizeWithinLimit(attempt: Attempt): Promise<void> {
+  const { files } = attempt.device;
+  const { fileName } = requireUpload(attempt);
+  const sizeBytes = await files.getSizeBytes(files.getUri(fileName));
+  if (sizeBytes > MEDIA_MAX_BYTES) {
+    throw new ApiError(413, {
+      code: 'media_too_large',
+      message: `sizeBytes=${sizeBytes} exceeds ${MEDIA_MAX_BYTES}`,
+    });
+  }
+}
+
 /** Resolves to the media id. */
 async function uploadFile(attempt: Attempt): Promise<string> {
   const { key, storage, device, signal, onProgress } = attempt;
@@ -53,6 +67,7 @@ async function uploadFile(attempt: Attempt): Promise<string> {
     // The server also accepts the original, and compresses it itself.
     await compressFile(attempt).catch(device.crashReporting.recordError);
   }
+  await assertSizeWithinLimit(attempt);
 
   const upload = requireUpload(attempt);
   onProgress(0);

@@ -49,6 +49,7 @@ export function createFakeDevice(overrides = {}) {
       persist: jest.fn(async () => {}),
       getUri: fileName => `file:///documents/${fileName}`,
       listFileNames: jest.fn(async () => []),
+      getSizeBytes: jest.fn(async () => 1),
       remove: jest.fn(async () => {}),
       upload: jest.fn(),
     },

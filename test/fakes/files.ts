@@ -42,6 +42,7 @@ export function createFakeDisk() {
       }),
       getUri: fileName => `file:///${disk.documentsDirectory}/${fileName}`,
       listFileNames: jest.fn(async () => [...disk.persistentFiles.keys()]),
+      getSizeBytes: jest.fn(async uri => readFile(uri).length),
       remove: jest.fn(async uri => {
         const [directory, name] = locateFile(uri);
         directory.delete(name);

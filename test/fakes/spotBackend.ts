@@ -40,6 +40,11 @@ export function createFakeSpotBackend(disk) {
       return { status: 201, data: { ...spot } };
     },
 
+    cancelSpotCreation(key) {
+      backend.spots = backend.spots.filter(spot => spot.idempotencyKey !== key);
+      return { status: 204 };
+    },
+
     getSpot(spotId) {
       const spot = backend.spots.find(({ id }) => id === spotId);
       return spot

@@ -66,6 +66,10 @@ test('listFileNames is empty before the first capture', async () => {
   expect(await files.listFileNames()).toEqual([]);
 });
 
+test('getSizeBytes returns the size of a file', async () => {
+  expect(await files.getSizeBytes(SOURCE_URI)).toBe(5);
+});
+
 test('remove deletes a file', async () => {
   await files.remove(SOURCE_URI);
   expect(fileSystem.size).toBe(0);

@@ -67,6 +67,8 @@ export function createQueueFixture() {
     /** The file's content is the key. */
     async enqueueCapture(key, overrides = {}) {
       fixture.server.routes[`GET /spots/${key}`] ??= () => backend.getSpot(key);
+      fixture.server.routes[`DELETE /spot-creations/${key}`] ??= () =>
+        backend.cancelSpotCreation(key);
       await fixture.queue.enqueueCapture(
         disk.writeTemporaryFile(key),
         buildNewUpload(key, overrides),

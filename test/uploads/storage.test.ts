@@ -2,7 +2,11 @@ import { DeviceError } from '../../src/device/errors';
 import { stallUpload } from '../fakes/files';
 import { NETWORK_FAILURE } from '../fakes/server';
 import { OTHER_USER_ID } from '../support/builders';
-import { advanceTime, createQueueFixture } from '../support/uploadQueue';
+import {
+  advanceTime,
+  buildNewUpload,
+  createQueueFixture,
+} from '../support/uploadQueue';
 
 const STORAGE_FULL = new DeviceError('storage_full', 'No space is left');
 
@@ -46,6 +50,31 @@ test('a failed write of the entry rejects and posts nothing', async () => {
   expect(fixture.upload).not.toHaveBeenCalled();
   expect(fixture.disk.persistentFiles.size).toBe(0);
   expect([...fixture.disk.temporaryFiles.values()]).toEqual(['a']);
+});
+
+test('a double tap on Post loses nothing if the second copy would fail', async () => {
+  const { files, writeTemporaryFile } = fixture.disk;
+  files.persist
+    .mockImplementationOnce(files.persist.getMockImplementation())
+    .mockRejectedValueOnce(new Error('The destination exists'));
+  const uri = writeTemporaryFile('a');
+
+  await Promise.allSettled([
+    fixture.queue.enqueueCapture(uri, buildNewUpload('a')),
+    fixture.queue.enqueueCapture(uri, buildNewUpload('a')),
+  ]);
+  await advanceTime();
+
+  expect(fixture.listPostedKeys()).toEqual(['a']);
+});
+
+test('a capture that is enqueued again has one entry', async () => {
+  fixture.queue.stop();
+
+  await fixture.enqueueCapture('a');
+  await fixture.enqueueCapture('a');
+
+  expect(fixture.listUploads()).toHaveLength(1);
 });
 
 test('a posted capture leaves no file and no entry', async () => {

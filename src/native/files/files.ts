@@ -57,6 +57,12 @@ export const files: FileService = {
       : [];
   },
 
+  async getSizeBytes(uri) {
+    await assertFileExists(uri);
+    const { size } = await fs.stat(toFilePath(uri)).catch(throwUnknownError);
+    return size;
+  },
+
   remove: uri => removePath(toFilePath(uri)).catch(throwUnknownError),
 
   upload: uploadFile,

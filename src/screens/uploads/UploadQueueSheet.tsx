@@ -17,13 +17,6 @@ const HEADER_HEIGHT = 60;
 const ROW_HEIGHT = 122;
 const MIN_ROW_COUNT = 2;
 
-function describeDiscard({ mediaId, spotId }: PendingUpload): string {
-  // The server may have created the spot and the response may have been lost.
-  return mediaId && !spotId
-    ? "It will be deleted from this phone. If it has already reached the map, you'll find it on your profile."
-    : "It won't be posted, and you can't get it back.";
-}
-
 export function UploadQueueSheet({
   onClosed,
 }: {
@@ -73,7 +66,7 @@ export function UploadQueueSheet({
       {uploadToDiscard && (
         <ConfirmDialog
           title={`Discard this ${uploadToDiscard.mediaType}?`}
-          description={describeDiscard(uploadToDiscard)}
+          description="It won't be posted, and you can't get it back."
           confirmLabel="Discard"
           cancelLabel="Keep"
           isDestructive

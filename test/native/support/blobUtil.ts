@@ -19,6 +19,7 @@ const blobUtil = {
       [...fileSystem.keys()]
         .filter(path => path.startsWith(`${directory}/`))
         .map(path => path.slice(directory.length + 1)),
+    stat: async (path: string) => ({ size: fileSystem.get(path)?.length }),
     async mkdir(path: string) {
       assertAbsent(path);
       fileSystem.set(path, null);
