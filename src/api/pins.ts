@@ -23,6 +23,8 @@ export interface PinRequest {
 /** Leaves 5 s for the request, so that another user's new spot shows within 30 s. */
 const REFRESH_INTERVAL_MS = 25_000;
 
+const NO_PINS: PinList = { items: [], isCapped: false };
+
 const VIEWPORT_PINS_KEY = ['pins', 'viewport'];
 const LAST_PINS_KEY = ['pins', 'last'];
 
@@ -85,7 +87,7 @@ async function editPins(
 ): Promise<void> {
   queryClient.setQueriesData<PinList>(
     { queryKey: LAST_PINS_KEY },
-    pinList => pinList && { ...pinList, items: editItems(pinList.items) },
+    (pinList = NO_PINS) => ({ ...pinList, items: editItems(pinList.items) }),
   );
   // A response that is already under way would undo the edit.
   await queryClient.cancelQueries({ queryKey: VIEWPORT_PINS_KEY });

@@ -6,13 +6,15 @@ import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTimeFilter } from '../../store/preferences';
 import { useTheme } from '../../styles/useTheme';
-import { WORLD_BOUNDS } from '../../utils/bounds';
+import { usePendingUploads } from '../../uploads/UploadQueueProvider';
+import { containsCoordinate, WORLD_BOUNDS } from '../../utils/bounds';
 import { canZoomSeparate, type Cluster } from '../../utils/clustering';
 import type { ScreenProps } from '../../utils/routes';
 import {
   describeTimeFilter,
   type TimeFilterName,
 } from '../../utils/timeFilter';
+import { PendingSpotMarkers } from '../uploads/PendingSpotMarkers';
 import { UploadQueueCard } from '../uploads/UploadQueueCard';
 import { FilterTag } from './components/FilterTag';
 import { MapButtons } from './components/MapButtons';
@@ -45,6 +47,10 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const scope = useMapParams(route.params, camera, closeModal);
   const viewportState = useViewport();
   const pins = useMapPins(viewportState, scope.ownSpotsOnly);
+  const bounds = viewportState.viewport?.bounds;
+  const uploadsInView = usePendingUploads().filter(
+    upload => bounds && containsCoordinate(bounds, upload),
+  );
   const tiles = useTileStatus();
   const { position, isLocating, locate } = useOwnPosition(camera.showStreetsAt);
 
@@ -90,6 +96,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
         onLoadError={tiles.onLoadError}
       >
         {position && <PositionMarker position={position} />}
+        <PendingSpotMarkers uploads={uploadsInView} />
         <PinMarkers clusters={pins.clusters} onPress={openCluster} />
       </MapCanvas>
       <MapOverlay
@@ -133,7 +140,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
         }
         center={
           map.isConfigured &&
-          pins.isEmpty && (
+          pins.isEmpty &&
+          uploadsInView.length === 0 && (
             <MapEmptyCard
               isWholeWorld={viewportState.settledBounds === WORLD_BOUNDS}
               onZoomOut={camera.zoomOut}
