@@ -14,6 +14,8 @@ interface UploadQueueOptions {
   store: AppStore;
   device: Attempt['device'];
   onPosted(spot: Schemas['Spot']): void;
+  /** Called after a pass over the queue that posted at least one capture. */
+  onBatchPosted(spotCount: number): void;
   /** Called when a capture starts to wait for Retry or Discard. */
   onFailed(): void;
 }
@@ -28,6 +30,7 @@ export class UploadQueue {
   private isStarted = false;
   private isPassRunning = false;
   private isPassRequested = false;
+  private postedCount = 0;
   private passTimer?: ReturnType<typeof setTimeout>;
   private latestAttempt?: { key: string; controller: AbortController };
 
@@ -110,7 +113,11 @@ export class UploadQueue {
       while (this.isStarted && this.isPassRequested) {
         this.isPassRequested = false;
         clearTimeout(this.passTimer);
+        this.postedCount = 0;
         await this.runPass();
+        if (this.isStarted && this.postedCount > 0) {
+          this.options.onBatchPosted(this.postedCount);
+        }
       }
     } finally {
       this.isPassRunning = false;
@@ -160,6 +167,7 @@ export class UploadQueue {
   private async recordSpot(key: string, spot: Schemas['Spot']): Promise<void> {
     const upload = this.storage.findUpload(key);
     if (upload && spot.status === 'live') {
+      this.postedCount++;
       this.options.onPosted(spot);
       await this.storage.removeUpload(upload).catch(this.recordError);
     } else {

@@ -43,10 +43,13 @@ export function UploadQueueProvider({
         userId,
         store,
         device,
-        onPosted(spot) {
-          addPostedSpot(queryClient, spot);
-          showToast('Your spot is on the map.');
-        },
+        onPosted: spot => addPostedSpot(queryClient, spot),
+        onBatchPosted: spotCount =>
+          showToast(
+            spotCount === 1
+              ? 'Your spot is on the map.'
+              : `Your ${spotCount} spots are on the map.`,
+          ),
         onFailed: () => showToast("A spot couldn't be posted."),
       }),
     [device, queryClient, showToast, store, userId],

@@ -39,6 +39,7 @@ export function createQueueFixture() {
     storage: createFakeStorage(),
     server: installFakeServer({ 'POST /spots': createSpot }),
     onPosted: jest.fn(),
+    onBatchPosted: jest.fn(),
     onFailed: jest.fn(),
     onUnauthorized: jest.fn(() => fixture.queue.stop()),
     queue: undefined,
@@ -50,7 +51,7 @@ export function createQueueFixture() {
       storage = fixture.storage,
     } = {}) {
       fixture.queue?.stop();
-      const { onPosted, onFailed, onUnauthorized } = fixture;
+      const { onPosted, onBatchPosted, onFailed, onUnauthorized } = fixture;
       setApiCredentials({ token: userId, onUnauthorized });
       fixture.store = await loadStore(storage, () => {});
       fixture.queue = new UploadQueue({
@@ -58,6 +59,7 @@ export function createQueueFixture() {
         store: fixture.store,
         device: { ...services, crashReporting: { recordError: () => {} } },
         onPosted,
+        onBatchPosted,
         onFailed,
       });
       fixture.queue.start();

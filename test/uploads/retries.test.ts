@@ -173,3 +173,13 @@ test('a missing file waits for the user', async () => {
     { state: 'failed', errorCode: 'file_missing' },
   ]);
 });
+
+test('captures that waited together are reported as one batch', async () => {
+  fixture.queue.stop();
+  await fixture.enqueueCapture('a');
+  await fixture.enqueueCapture('b');
+
+  await fixture.launchApp();
+
+  expect(fixture.onBatchPosted.mock.calls).toEqual([[2]]);
+});
