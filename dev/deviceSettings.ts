@@ -27,7 +27,8 @@ export interface DeviceSettings extends PermissionSettings {
   cameras: 'both' | 'back_only' | 'none';
   cameraFault: 'none' | 'unavailable' | 'interrupted';
   isStorageFull: boolean;
-  map: 'available' | 'tile_failure' | 'token_missing';
+  /** `blank` has a camera and markers but no tiles, which are slow to draw without a GPU. */
+  map: 'available' | 'blank' | 'tile_failure' | 'token_missing';
   /** The account that Apple and Google sign in. An empty string cancels the sign-in. */
   socialEmail: string;
 }

@@ -7,6 +7,7 @@ import {
   queryDatabase,
   test,
 } from './support';
+import { findButton } from './support/locators';
 import type { Phone } from './support/phone';
 
 const CITY_CAMERA = { center: LINCOLN_PARK, zoom: 13.5 };
@@ -14,8 +15,6 @@ const EMPTY_MESSAGE = 'No spots here in this time range.';
 
 const getPins = (page: Page) => page.getByTestId(/^pin-(photo|video)$/);
 const getChip = (page: Page, name: string) => page.getByRole('radio', { name });
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 async function pickRange(phone: Phone, fromDay: string, toDay: string) {
   await getChip(phone.page, 'Custom').click();
@@ -26,7 +25,7 @@ async function pickRange(phone: Phone, fromDay: string, toDay: string) {
 
 async function applyDay(phone: Phone, day: string) {
   await pickRange(phone, day, day);
-  await getButton(phone.page, 'Apply').click();
+  await findButton(phone.page, 'Apply').click();
   await expect(phone.page.getByText('Choose dates')).toBeHidden();
 }
 
@@ -53,7 +52,7 @@ test('acceptance check 5: Today shows one pin and Week shows two', async ({
   await phone.moveMap(CITY_CAMERA);
 
   await getChip(page, 'Today').click();
-  await expect(getButton(page, '1 spot here')).toBeVisible();
+  await expect(findButton(page, '1 spot here')).toBeVisible();
   await expect(getPins(page)).toHaveCount(1);
 
   await getChip(page, 'Week').click();
@@ -71,16 +70,19 @@ test('acceptance check 6: a from-date after the to-date blocks Apply and shows a
   await expect(
     page.getByText('The start date must be on or before the end date.'),
   ).toBeVisible();
-  await expect(getButton(page, 'Apply')).toBeDisabled();
+  await expect(findButton(page, 'Apply')).toBeDisabled();
 });
 
 test('acceptance check 7: the satellite view survives a restart', async ({
   page,
   phone,
 }) => {
-  await phone.launch({ member: await createMember('trail_ana') });
-  await getButton(page, 'Show satellite view').click();
-  await expect(getButton(page, 'Show street view')).toBeVisible();
+  await phone.launch({
+    member: await createMember('trail_ana'),
+    device: { map: 'available' },
+  });
+  await findButton(page, 'Show satellite view').click();
+  await expect(findButton(page, 'Show street view')).toBeVisible();
 
   await phone.restart();
 
@@ -112,7 +114,7 @@ test('a tap lists all 20 spots at one coordinate', async ({ page, phone }) => {
   await Promise.all(Array.from({ length: 20 }, () => ana.postSpot()));
   await phone.launch({ member: ana });
 
-  await getButton(page, '20 spots').click();
+  await findButton(page, '20 spots').click();
 
   await expect(page.getByTestId('spot-grid').getByRole('button')).toHaveCount(
     20,
@@ -128,15 +130,15 @@ test('a spot that is deleted from the list leaves the list and the map at once',
   await ana.postSpot({ lat: 41.922 });
   await phone.launch({ member: ana });
   await phone.moveMap(CITY_CAMERA);
-  await getButton(page, '2 spots here').click();
+  await findButton(page, '2 spots here').click();
   const cells = page.getByTestId('spot-grid').getByRole('button');
   await cells.first().click();
   // No reload answers from here on.
   await page.route('**/spots?*', () => {});
 
-  await getButton(page, 'Spot options').click();
+  await findButton(page, 'Spot options').click();
   await page.getByText('Delete spot').click();
-  await getButton(page, 'Delete').click();
+  await findButton(page, 'Delete').click();
 
   await expect(cells).toHaveCount(1);
   await expect(getPins(page)).toHaveCount(1);
@@ -196,6 +198,6 @@ test.describe('in New York', () => {
 
     await applyDay(phone, '2026-03-08');
 
-    await expect(getButton(page, '2 spots here')).toBeVisible();
+    await expect(findButton(page, '2 spots here')).toBeVisible();
   });
 });

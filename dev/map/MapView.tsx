@@ -13,7 +13,7 @@ import { useSettings } from '../settingsStore';
 import { createMap } from './createMap';
 import { MapContext } from './MapMarker';
 import { getViewport, mountedMaps } from './mapRegistry';
-import { createStyle } from './style';
+import { createBlankStyle, createStyle } from './style';
 
 export function MapView({
   ref,
@@ -69,7 +69,11 @@ export function MapView({
 
   useEffect(() => {
     hasTileError.current = false;
-    map?.setStyle(createStyle(paletteName), { diff: false });
+    const style =
+      tileSetting === 'blank'
+        ? createBlankStyle(paletteName)
+        : createStyle(paletteName);
+    map?.setStyle(style, { diff: false });
   }, [map, paletteName, tileSetting]);
 
   useImperativeHandle(ref, () => ({

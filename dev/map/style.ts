@@ -86,6 +86,16 @@ function createLayers(name: PaletteName): LayerSpecification[] {
   ];
 }
 
+export function createBlankStyle(name: PaletteName): StyleSpecification {
+  return {
+    version: 8,
+    name,
+    projection: { type: 'globe' },
+    sources: {},
+    layers: [],
+  };
+}
+
 /** Without `glyphs`, MapLibre draws labels from the document's fonts. */
 export function createStyle(name: PaletteName): StyleSpecification {
   const chicagoCorners = getCorners(CHICAGO_BOX);

@@ -49,6 +49,7 @@ export function HardwareControls(): ReactElement {
         options={{
           available: 'Available',
           tile_failure: 'Tiles fail',
+          blank: 'No tiles',
           token_missing: 'No token (restart)',
         }}
       />

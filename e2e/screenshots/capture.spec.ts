@@ -1,12 +1,12 @@
 import type { DeviceSettings } from '../../dev/deviceSettings';
 import { API_URL, expect, signInSeededMember, test } from '../support';
 import {
-  getButton,
   holdShutter,
   openCamera,
   postFirstSpot,
   takePhoto,
 } from '../support/capture';
+import { findButton } from '../support/locators';
 
 const LOCATION_PROBLEMS: [string, Partial<DeviceSettings>, string][] = [
   ['no-gps', { gps: 'no_signal' }, 'Waiting for GPS.'],
@@ -23,7 +23,7 @@ test('camera', async ({ page, phone, saveScreenshot }) => {
   await page.getByText('Pin what you see').waitFor();
   await saveScreenshot('camera-introduction');
 
-  await getButton(page, 'Continue').click();
+  await findButton(page, 'Continue').click();
   await page.getByText('GPS ±8 m').waitFor();
   await saveScreenshot('camera');
 
@@ -31,7 +31,7 @@ test('camera', async ({ page, phone, saveScreenshot }) => {
   await page.getByText(/0:0[3-9] \//).waitFor();
   await saveScreenshot('camera-recording');
   await page.mouse.up();
-  await getButton(page, 'Retake').waitFor({ timeout: 90_000 });
+  await findButton(page, 'Retake').waitFor({ timeout: 90_000 });
   await expect(
     page.getByLabel('Loading').filter({ visible: true }),
   ).toHaveCount(0);
@@ -49,12 +49,12 @@ test('camera problems', async ({ page, phone, saveScreenshot }) => {
   await saveScreenshot('camera-microphone-denied');
 
   await phone.setDevice({ isStorageFull: true, gps: 'services_disabled' });
-  await getButton(page, 'Take photo').click();
+  await findButton(page, 'Take photo').click();
   await page.getByText('out of storage').waitFor();
   await saveScreenshot('camera-storage-full');
 
   await phone.setDevice({ isStorageFull: false, cameraFault: 'interrupted' });
-  await getButton(page, 'Take photo').click({ delay: 1500 });
+  await findButton(page, 'Take photo').click({ delay: 1500 });
   await page.getByText('Recording interrupted').waitFor();
   await saveScreenshot('camera-interrupted');
 
@@ -84,16 +84,16 @@ test('preview', async ({ page, phone, saveScreenshot }) => {
   await page.getByLabel('Caption').blur();
   await saveScreenshot('preview');
 
-  await getButton(page, 'Retake').click();
-  await getButton(page, 'Keep').hover();
+  await findButton(page, 'Retake').click();
+  await findButton(page, 'Keep').hover();
   await saveScreenshot('preview-discard');
-  await getButton(page, 'Keep').click();
+  await findButton(page, 'Keep').click();
 
   await phone.setDevice({ isStorageFull: true });
-  await getButton(page, 'Post').click();
-  await getButton(page, 'Post publicly').hover();
+  await findButton(page, 'Post').click();
+  await findButton(page, 'Post publicly').hover();
   await saveScreenshot('preview-first-post');
-  await getButton(page, 'Post publicly').click();
+  await findButton(page, 'Post publicly').click();
   await page.getByText('out of storage').waitFor();
   await saveScreenshot('preview-storage-full');
 });
@@ -124,13 +124,13 @@ test('upload queue', async ({ page, phone, saveScreenshot }) => {
   await page.getByLabel('Caption').fill('Last of the snow on the way up.');
   await postFirstSpot(page);
   await openCamera(page);
-  await getButton(page, 'Flip camera').click();
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Post').click();
+  await findButton(page, 'Flip camera').click();
+  await findButton(page, 'Take photo').click();
+  await findButton(page, 'Post').click();
   await openCamera(page);
   await holdShutter(page);
   await page.mouse.up();
-  await getButton(page, 'Post').click();
+  await findButton(page, 'Post').click();
   await page.getByText('3 spots waiting').waitFor();
   await saveScreenshot('queue-offline');
 
@@ -151,14 +151,14 @@ test('upload queue', async ({ page, phone, saveScreenshot }) => {
 
   await page.getByText('Posting 2 spots').click();
   await expect(page.getByText("The file couldn't be read.")).toBeVisible();
-  await getButton(page, 'Close').hover();
+  await findButton(page, 'Close').hover();
   await saveScreenshot('queue-list');
 
-  await getButton(page, 'Discard').last().click();
-  await getButton(page, 'Keep').hover();
+  await findButton(page, 'Discard').last().click();
+  await findButton(page, 'Keep').hover();
   await saveScreenshot('queue-discard');
-  await getButton(page, 'Keep').click();
-  await getButton(page, 'Close').click();
+  await findButton(page, 'Keep').click();
+  await findButton(page, 'Close').click();
   await phone.setAirplaneMode(true);
   await page.getByText("1 spot didn't post").hover();
   await saveScreenshot('queue-failed');
@@ -168,13 +168,13 @@ test('profile photo camera', async ({ page, phone, saveScreenshot }) => {
   const member = await signInSeededMember('trail_ana');
   await phone.launch({ member, device: { cameraPermission: 'requestable' } });
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, 'Edit profile').click();
-  await getButton(page, 'Change profile photo').click();
+  await findButton(page, 'Edit profile').click();
+  await findButton(page, 'Change profile photo').click();
   await page.getByText('Take a new photo').click();
-  await getButton(page, 'Continue').hover();
+  await findButton(page, 'Continue').hover();
   await saveScreenshot('avatar-camera-introduction');
 
-  await getButton(page, 'Continue').click();
-  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await findButton(page, 'Continue').click();
+  await expect(findButton(page, 'Take photo')).toBeEnabled();
   await saveScreenshot('avatar-camera');
 });

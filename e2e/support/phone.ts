@@ -8,7 +8,7 @@ import type { DeviceLog, MapState } from '../../dev/phoneApi';
 import { saveSession } from '../../src/auth/session';
 import type { KeyValueStorage } from '../../src/device/system';
 import type { MapCamera } from '../../src/utils/geo';
-import { API_URL } from './environment';
+import { API_URL, IS_SCREENSHOT_SUITE } from './environment';
 import type { Member } from './members';
 
 const BLANK_PATH = '/blank';
@@ -41,7 +41,10 @@ export class Phone {
     await this.page.unroute(BLANK_PATH);
     await this.openStorage('').setItem(
       DEVICE_SETTINGS_KEY,
-      JSON.stringify(device),
+      JSON.stringify({
+        map: IS_SCREENSHOT_SUITE ? 'available' : 'blank',
+        ...device,
+      }),
     );
     if (member) {
       await saveSession(this.openStorage(SECURE_STORAGE_KEY_PREFIX), {
