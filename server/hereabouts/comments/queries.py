@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
 from hereabouts.comments.models import Comment
@@ -11,8 +11,7 @@ from hereabouts.core.database import db
 from hereabouts.core.errors import NotFoundError
 from hereabouts.core.pagination import fetch_newest_first
 from hereabouts.moderation.models import SubjectType, exclude_reported_subjects
-from hereabouts.spots.models import Spot
-from hereabouts.spots.queries import match_visible_spots
+from hereabouts.spots.queries import is_spot_visible
 from hereabouts.users.queries import match_visible_users
 
 
@@ -27,11 +26,6 @@ def select_visible_comments(viewer_id: UUID) -> Select[Comment]:
             exclude_reported_subjects(viewer_id, SubjectType.COMMENT, Comment.id),
         )
     )
-
-
-def is_spot_visible(viewer_id: UUID, spot_id: UUID) -> bool:
-    is_visible = exists().where(Spot.id == spot_id, match_visible_spots(viewer_id))
-    return db.session.scalars(select(is_visible)).one()
 
 
 def is_comment_visible(viewer_id: UUID, comment_id: UUID) -> bool:

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from hereabouts.auth.sign_ins import UnauthorizedError
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError
@@ -16,6 +15,7 @@ from hereabouts.media.models import MediaStatus
 from hereabouts.spots.geohash import encode_geohash
 from hereabouts.spots.models import RemovedSpot, Spot, SpotStatus
 from hereabouts.spots.schemas import SpotCreationRequest
+from hereabouts.users.locks import lock_user, lock_viewer
 from hereabouts.users.models import User
 
 EARLIEST_CAPTURE_TIME = datetime(2020, 1, 1, tzinfo=UTC)
@@ -23,10 +23,8 @@ EARLIEST_CAPTURE_TIME = datetime(2020, 1, 1, tzinfo=UTC)
 
 def create_spot(author_id: UUID, request: SpotCreationRequest) -> tuple[Spot, bool]:
     """Return the spot of `request.idempotency_key`, and whether this call created it."""
-    # The lock serialises duplicates of the request, and orders it against deletion and suspension.
-    author = lock_author(author_id)
-    if author.is_hidden:
-        raise UnauthorizedError
+    # The lock serialises duplicates of the request.
+    author = lock_viewer(author_id)
     if existing_spot := find_spot_by_key(author_id, request.idempotency_key):
         return existing_spot, False
 
@@ -66,12 +64,6 @@ def find_spot_by_key(author_id: UUID, idempotency_key: UUID) -> Spot | None:
     return db.session.scalar(select(Spot).filter_by(**key))
 
 
-def lock_author(author_id: UUID) -> User:
-    return db.session.get_one(
-        User, author_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-
-
 def publish_spot(spot: Spot, author: User) -> None:
     """`author` must be locked. `spot_count` includes hidden spots, which can become live again."""
     spot.status = SpotStatus.DELETED if author.is_hidden else SpotStatus.LIVE
@@ -86,7 +78,7 @@ def apply_transcoding_result(media_id: UUID) -> None:
     if spot is None:
         return
     if spot.media.status is MediaStatus.READY:
-        publish_spot(spot, lock_author(spot.author_id))
+        publish_spot(spot, lock_user(spot.author_id))
     elif spot.media.status is MediaStatus.FAILED:
         db.session.delete(spot)
         remove_media(media_id)

@@ -10,6 +10,7 @@ from sqlalchemy import (
     Uuid,
     and_,
     bindparam,
+    exists,
     or_,
     select,
 )
@@ -31,6 +32,11 @@ def match_visible_spots(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
         exclude_blocked_users(viewer_id, Spot.author_id),
         exclude_reported_subjects(viewer_id, SubjectType.SPOT, Spot.id),
     )
+
+
+def is_spot_visible(viewer_id: UUID, spot_id: UUID) -> bool:
+    is_visible = exists().where(Spot.id == spot_id, match_visible_spots(viewer_id))
+    return db.session.scalars(select(is_visible)).one()
 
 
 def select_spot_details(viewer_id: UUID | SQLColumnExpression[UUID]) -> Select[Spot, ReactionValue]:

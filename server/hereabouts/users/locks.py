@@ -7,6 +7,20 @@ from hereabouts.core.database import db
 from hereabouts.users.models import User
 
 
+def lock_user(user_id: UUID) -> User:
+    """Serialise changes to the counts of a user who is known to exist."""
+    return db.session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def lock_viewer(viewer_id: UUID) -> User:
+    """Serialise changes to the viewer's row with each other, suspension and deletion."""
+    return require_active_viewer(
+        db.session.get(User, viewer_id, with_for_update={"key_share": True}, populate_existing=True)
+    )
+
+
 def lock_user_pair(viewer_id: UUID, user_id: UUID) -> User | None:
     """Serialise all changes between two users, and return the row of `user_id` if it exists."""
     users = db.session.scalars(

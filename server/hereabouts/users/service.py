@@ -9,7 +9,7 @@ from hereabouts.core.errors import ApiError
 from hereabouts.media.attachments import attach_media, remove_media
 from hereabouts.media.models import MediaType
 from hereabouts.users.handles import change_handle, reserve_handle
-from hereabouts.users.locks import require_active_viewer
+from hereabouts.users.locks import lock_viewer
 from hereabouts.users.models import User
 from hereabouts.users.schemas import ProfileSetupRequest, ProfileUpdateRequest
 
@@ -39,9 +39,7 @@ def create_profile(account_id: UUID, request: ProfileSetupRequest) -> User:
 
 
 def update_profile(viewer_id: UUID, request: ProfileUpdateRequest) -> User:
-    user = require_active_viewer(
-        db.session.get(User, viewer_id, with_for_update={"key_share": True})
-    )
+    user = lock_viewer(viewer_id)
     if request.handle is not None and request.handle != user.handle:
         change_handle(user, request.handle)
     if request.display_name is not None:
