@@ -128,7 +128,7 @@ def test_video_of_exactly_15_seconds_is_accepted(convert_video, name):
 
 def test_audio_overhang_is_trimmed_when_transcoding(convert_video):
     content = generate_video(
-        HEVC, size=(64, 48), duration_sec=15, inputs="-f lavfi -i sine=duration=15.05"
+        "-c:v mpeg4", size=(64, 48), duration_sec=15, inputs="-f lavfi -i sine=duration=15.05"
     )
 
     video = convert_video(content)

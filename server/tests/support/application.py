@@ -73,6 +73,11 @@ def migrated_app(settings, integrations):
     get_celery_app(app).loader.import_default_modules()
     with app.app_context():
         flask_migrate.upgrade()
+        # No test restarts PostgreSQL, so commits need not wait for the disk.
+        with db.engine.begin() as connection:
+            name = db.engine.url.database
+            connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+        db.engine.dispose()
     yield app
     drop_database(str(settings.database_url))
 
@@ -83,7 +88,6 @@ def app(migrated_app, settings, integrations, smtp_server):
     yield migrated_app
 
     with migrated_app.app_context(), db.engine.begin() as connection:
-        connection.execute(text("SET LOCAL synchronous_commit = off"))
         for table in reversed(Base.metadata.sorted_tables):
             if not table.info.get("is_reference_data"):
                 connection.execute(table.delete())
