@@ -14,34 +14,30 @@ export const MAX_CLUSTER_ZOOM = 18;
 /** The newest pin comes first. The marker stands at its coordinate. */
 export type Cluster<Pin> = [Pin, ...Pin[]];
 
+type Members = { indexes: number[] };
+
 function groupPins<Pin extends Coordinate>(
   pins: Pin[],
   zoom: number,
 ): Cluster<Pin>[] {
   // Only one zoom is on screen, so the index gets a single level with a scaled radius.
   // Supercluster starts each cluster from the first free point, which is the newest.
-  const clusterIndex = new Supercluster<{ index: number }>({
+  const clusterIndex = new Supercluster<Members, Members>({
     maxZoom: 0,
-    nodeSize: 16,
     radius: CLUSTER_RADIUS_PT / 2 ** zoom,
+    // This is cheaper than `getLeaves`, which searches the index again for each cluster.
+    reduce: (cluster, point) => cluster.indexes.push(...point.indexes),
   }).load(
     pins.map(({ lat, lng }, index) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [lng, lat] },
-      properties: { index },
+      properties: { indexes: [index] },
     })),
   );
   const { west, south, east, north } = WORLD_BOUNDS;
   return clusterIndex
     .getClusters([west, south, east, north], 0)
-    .map(({ properties }) =>
-      'cluster_id' in properties
-        ? clusterIndex
-            .getChildren(properties.cluster_id)
-            .map(leaf => leaf.properties.index)
-            .sort((a, b) => a - b)
-        : [properties.index],
-    )
+    .map(({ properties }) => properties.indexes.sort((a, b) => a - b))
     .map(indexes => indexes.map(index => pins[index]) as Cluster<Pin>);
 }
 
