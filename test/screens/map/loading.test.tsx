@@ -87,11 +87,19 @@ test("another user's new spot appears within 30 s", async () => {
   expect(queryPins()).toHaveLength(1);
 });
 
-test('the map does not refresh behind another tab, and refreshes on return', async () => {
+test('the map does not refresh behind another tab', async () => {
   const { server } = await renderMap();
+
   fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
   await advanceTime(60_000);
+
   expect(server.getRequests('GET /spots')).toHaveLength(1);
+});
+
+test('the map refreshes on return from another tab', async () => {
+  const { server } = await renderMap();
+  fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
+  await advanceTime(1000);
 
   fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
   await advanceTime(10);
@@ -116,10 +124,16 @@ test('an empty filtered view offers all time', async () => {
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
-test('a failed request is not shown as an empty view, and Retry loads the pins', async () => {
-  const { server } = await renderMap(NETWORK_FAILURE);
+test('a failed request is not shown as an empty view', async () => {
+  await renderMap(NETWORK_FAILURE);
+
   await advanceTime(500);
+
   expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+});
+
+test('Retry loads the pins after a failed request', async () => {
+  const { server } = await renderMap(NETWORK_FAILURE);
   server.routes['GET /spots'] = ONE_PIN;
 
   pressButton('Retry');
@@ -141,6 +155,48 @@ test('offline, the filter applies to the last pins', async () => {
 
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(queryPins()).toHaveLength(1);
+});
+
+test("offline, Today drops the previous day's pins after midnight", async () => {
+  jest.setSystemTime(new Date(2026, 2, 7, 23, 59));
+  const { server } = await renderMap(buildPinReply([buildPin()]));
+  pressChip('Today');
+  await advanceTime(10);
+  server.routes['GET /spots'] = NETWORK_FAILURE;
+
+  await advanceTime(90_000);
+
+  expect(queryPins()).toHaveLength(0);
+});
+
+test("a slow response for an earlier filter does not replace the current filter's pins", async () => {
+  const { server } = await renderMap();
+  const resolvers = [];
+  server.routes['GET /spots'] = () =>
+    new Promise(resolve => resolvers.push(resolve));
+  pressChip('Today');
+  await advanceTime(10);
+  pressChip('Week');
+  await advanceTime(10);
+  const [resolveToday, resolveWeek] = resolvers;
+
+  resolveWeek(buildPinReply([buildPin()]));
+  await advanceTime(10);
+  resolveToday(buildPinReply([]));
+  await advanceTime(10);
+
+  expect(queryPins()).toHaveLength(1);
+});
+
+test('the cap of an earlier filter is not reported for the current one', async () => {
+  const oldPin = buildPin(1, { createdAt: '2020-01-01T00:00:00Z' });
+  const { server } = await renderMap(buildPinReply([buildPin(), oldPin], true));
+  server.routes['GET /spots'] = neverReply;
+
+  pressChip('Week');
+  await advanceTime(10);
+
+  expect(screen.getByRole('button', { name: '1 spot here' })).toBeVisible();
 });
 
 test('the last pins survive a restart', async () => {
@@ -175,13 +231,20 @@ test('the end of the session erases the stored pins and camera', async () => {
   expect(readStorage()).not.toMatch(/spot-0|41\.92/);
 });
 
-test('a tile failure keeps the pins and offers Retry', async () => {
+test('a tile failure offers Retry', async () => {
   await renderMap(ONE_PIN);
 
   fireEvent(screen.getByTestId('map'), 'loadError');
 
   expect(screen.getByText("Map didn't load")).toBeVisible();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('a tile failure keeps the pins', async () => {
+  await renderMap(ONE_PIN);
+
+  fireEvent(screen.getByTestId('map'), 'loadError');
+
   expect(queryPins()).toHaveLength(1);
 });
 

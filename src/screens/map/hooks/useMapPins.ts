@@ -30,26 +30,32 @@ export function useMapPins(
     useIsScreenActive(),
   );
 
+  // Today, Week and Month move with the clock, also while every reload fails.
+  const lastAttemptTime = Math.max(query.dataUpdatedAt, query.errorUpdatedAt);
+
   // The last pins may come from another filter and viewport, during a reload or while offline.
-  const { pinsInView, clusters } = useMemo(() => {
+  const { pinsInView, clusters, isCapped } = useMemo(() => {
     if (!lastPins || !viewport) {
-      return { pinsInView: [], clusters: [] };
+      return { pinsInView: [], clusters: [], isCapped: false };
     }
-    const timeRange = resolveTimeRange(timeFilter);
+    const now = new Date(lastAttemptTime || Date.now());
+    const timeRange = resolveTimeRange(timeFilter, now);
     const pins = lastPins.items.filter(pin =>
       containsTime(timeRange, pin.createdAt),
     );
     return {
       pinsInView: pins.filter(pin => containsCoordinate(viewport.bounds, pin)),
       clusters: clusterPins(pins, viewport.bounds, viewport.zoom),
+      // If the oldest pin precedes the time range, the cap has cut nothing from that range.
+      isCapped: lastPins.isCapped && pins.at(-1) === lastPins.items.at(-1),
     };
-  }, [lastPins, timeFilter, viewport]);
+  }, [lastAttemptTime, lastPins, timeFilter, viewport]);
 
   const hasNoPins = pinsInView.length === 0;
   return {
     pinsInView,
     clusters,
-    isCapped: lastPins?.isCapped === true && !hasNoPins,
+    isCapped: isCapped && !hasNoPins,
     isEmpty: isSettled && hasNoPins && query.data?.items.length === 0,
     isLoading: query.isLoading,
     hasFailed: query.isError,
