@@ -1,6 +1,19 @@
 import pytest
+from sqlalchemy import text
 
-from tests.support.pins import build_spot_row, get_pin_ids, get_pins
+from hereabouts.core.database import db
+from hereabouts.spots.map_queries import fetch_pin_list_json
+from hereabouts.spots.map_schemas import PinQuery
+from tests.support.pins import ALL_CELLS, build_spot_row, get_pin_ids, get_pins
+
+
+def count_spot_rows_read():
+    return db.session.scalar(
+        text(
+            "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables"
+            " WHERE relname = 'spots'"
+        )
+    )
 
 
 def test_pin_describes_the_spot(ana, ben, post_spot):
@@ -146,3 +159,15 @@ def test_extreme_time_is_not_a_server_error(ana, time):
 
 def test_pins_require_a_token(client):
     assert client.get("/spots?geohashes=d").status_code == 401
+
+
+def test_query_stops_reading_at_the_cap(app, ana, insert_spots):
+    insert_spots(*(build_spot_row(ana, index, lng=index % 360 - 180) for index in range(2000)))
+    with app.app_context():
+        db.session.execute(text("ANALYZE spots"))
+        initial_count = count_spot_rows_read()
+
+        fetch_pin_list_json(ana.id, PinQuery(geohashes=ALL_CELLS))
+
+        # The merge reads one row ahead in each cell.
+        assert count_spot_rows_read() - initial_count <= 501 + 32
