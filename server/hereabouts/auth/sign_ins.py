@@ -17,6 +17,8 @@ from hereabouts.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+# Each id is a parameter, and PostgreSQL accepts at most 65,535 in a statement.
+EXPIRY_BATCH_SIZE = 10_000
 
 VIEWER_QUERY = (
     select(SignIn.account_id, User.id.is_not(None))
@@ -82,6 +84,11 @@ def revoke_sign_ins(condition: ColumnElement[bool]) -> None:
         run_after_commit(lambda: disconnect_sockets(*socket_ids))
         # The job repeats the disconnection in case Redis is down at the commit.
         enqueue_job("auth.disconnect_sockets", *socket_ids)
+
+
+def revoke_expired_sign_ins() -> None:
+    expired_ids = select(SignIn.id).where(SignIn.expires_at <= get_current_time())
+    revoke_sign_ins(SignIn.id.in_(expired_ids.limit(EXPIRY_BATCH_SIZE)))
 
 
 def disconnect_sockets(*socket_ids: str) -> None:

@@ -1,9 +1,7 @@
 from celery import shared_task
 
 from hereabouts.auth import codes, sign_ins
-from hereabouts.auth.models import SignIn
 from hereabouts.auth.social import refresh_tokens
-from hereabouts.core.context import get_current_time
 
 
 @shared_task(name="auth.disconnect_sockets")
@@ -14,7 +12,7 @@ def disconnect_sockets(*socket_ids: str) -> None:
 @shared_task(name="auth.delete_expired_credentials")
 def delete_expired_credentials() -> None:
     codes.delete_expired_codes()
-    sign_ins.revoke_sign_ins(SignIn.expires_at <= get_current_time())
+    sign_ins.revoke_expired_sign_ins()
 
 
 @shared_task(name="auth.revoke_refresh_token")

@@ -1,5 +1,7 @@
 import jwt
 
+from hereabouts.auth import sign_ins
+
 
 def test_sign_out_revokes_the_token(ana):
     ana.delete("/auth/session")
@@ -39,3 +41,16 @@ def test_requests_are_rate_limited_per_user(ana, ben, settings):
     ana.get("/me")
 
     assert (ana.get("/me").status_code, ben.get("/me").status_code) == (429, 200)
+
+
+def test_expired_sign_ins_are_deleted_in_batches(
+    sign_in, clock, run_task, read_tables, monkeypatch
+):
+    monkeypatch.setattr(sign_ins, "EXPIRY_BATCH_SIZE", 2)
+    for _ in range(3):
+        sign_in("new@example.com")
+    clock.advance(days=180)
+
+    run_task("auth.delete_expired_credentials")
+
+    assert len(read_tables()["sign_ins"]) == 1

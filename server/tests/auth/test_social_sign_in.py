@@ -2,7 +2,7 @@ import jwt
 import pytest
 
 from hereabouts.auth.social import apple
-from hereabouts.core.errors import UnavailableError
+from hereabouts.core.circuit_breaker import DependencyError
 from tests.support.clients import ApiClient, run_concurrently
 from tests.support.safety import delete_account
 from tests.support.social_providers import build_credential
@@ -48,6 +48,15 @@ def test_unverified_address_does_not_join(ana, send_credential, provider, email_
     response = send_credential(build_credential(provider, email_verified=email_verified))
 
     assert (response.status_code, response.json["user"]) == (200, None)
+
+
+def test_address_that_only_normalises_to_another_does_not_join(
+    create_member, send_credential, provider
+):
+    create_member("kate")
+    credential = build_credential(provider, email="\N{KELVIN SIGN}ate@example.com")
+
+    assert send_credential(credential).json["user"] is None
 
 
 def test_known_subject_keeps_its_account_when_its_address_changes(
@@ -154,6 +163,14 @@ def test_provider_outage_answers_503(send_credential, provider_server, path):
     assert send_credential(build_credential("apple")).status_code == 503
 
 
+def test_provider_outage_is_logged_with_its_cause(send_credential, provider_server, caplog):
+    provider_server.failing_path = "/auth/token"
+
+    send_credential(build_credential("apple"))
+
+    assert "Apple's /auth/token failed" in caplog.text
+
+
 def test_key_request_times_out(send_credential, provider, provider_server, get_key_client):
     get_key_client(provider).timeout = 0.01
     provider_server.response_delay_sec = 1
@@ -197,7 +214,7 @@ def test_revocation_is_repeated_after_an_outage(
     send_credential(build_credential("apple"))
     delete_account(ana)
     provider_server.failing_path = "/auth/revoke"
-    with pytest.raises(UnavailableError):
+    with pytest.raises(DependencyError):
         run_pending_jobs()
     provider_server.failing_path = None
 

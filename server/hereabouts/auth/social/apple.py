@@ -13,7 +13,7 @@ from hereabouts.auth.social.id_tokens import (
     create_key_client,
     find_signing_key,
 )
-from hereabouts.core.errors import UnavailableError
+from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.integrations import SocialClaims
 
 APPLE_ORIGIN = "https://appleid.apple.com"
@@ -79,12 +79,12 @@ class AppleRestClient:
             )
             body: dict[str, str] = response.json() if response.content else {}
         except requests.RequestException as error:
-            raise UnavailableError(f"Apple's {path} failed with {type(error).__name__}") from None
+            raise DependencyError(f"Apple's {path} failed with {type(error).__name__}") from None
         if body.get("error") == "invalid_grant":
             return None
         if response.status_code != 200:
             message = f"Apple's {path} answered {response.status_code} {body.get('error')}"
-            raise UnavailableError(message)
+            raise DependencyError(message)
         return body
 
     def sign_client_secret(self) -> str:

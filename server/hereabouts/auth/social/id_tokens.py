@@ -8,7 +8,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from hereabouts.auth.schemas import EmailAddress
 from hereabouts.auth.social.errors import InvalidSocialTokenError
-from hereabouts.core.errors import UnavailableError
+from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.integrations import SocialClaims
 
 PROVIDER_TIMEOUT_SEC = 5
@@ -31,7 +31,7 @@ def find_signing_key(key_client: jwt.PyJWKClient, id_token: str) -> jwt.PyJWK:
     try:
         return key_client.get_signing_key(key_id)
     except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, OSError, ValueError):
-        raise UnavailableError("the provider's signing keys are unavailable") from None
+        raise DependencyError("the provider's signing keys are unavailable") from None
     except jwt.PyJWKClientError:
         raise InvalidSocialTokenError("idToken names an unknown signing key") from None
 
@@ -46,7 +46,11 @@ def read_verified_email(claims: Mapping[str, Any]) -> str | None:
     # Apple sends either a boolean or a string.
     if claims.get("email_verified") not in (True, "true"):
         return None
+    email = str(claims.get("email"))
+    # Normalisation maps some other characters to ASCII letters, and so to another mailbox.
+    if not email.isascii():
+        return None
     try:
-        return EMAIL_ADDRESS.validate_python(claims.get("email"))
+        return EMAIL_ADDRESS.validate_python(email)
     except ValidationError:
         return None

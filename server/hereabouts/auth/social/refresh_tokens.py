@@ -8,8 +8,8 @@ from cryptography.fernet import Fernet, InvalidToken
 from hereabouts.auth.models import SocialProvider
 from hereabouts.auth.schemas import SocialSignInRequest
 from hereabouts.auth.social.errors import InvalidSocialTokenError
+from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.context import get_integrations
-from hereabouts.core.errors import UnavailableError
 from hereabouts.core.hashing import compute_keyed_hash
 
 logger = logging.getLogger(__name__)
@@ -34,7 +34,7 @@ def fetch_encrypted_refresh_token(request: SocialSignInRequest, subject: str) ->
 def revoke_refresh_token(encrypted_token: str) -> None:
     client = get_integrations().apple_token_client
     if client is None:
-        raise UnavailableError("a refresh token awaits revocation, but Apple is not configured")
+        raise DependencyError("a refresh token awaits revocation, but Apple is not configured")
     try:
         refresh_token = build_cipher().decrypt(encrypted_token).decode()
     except InvalidToken:
