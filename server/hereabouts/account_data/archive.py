@@ -72,9 +72,20 @@ def build_profile(user_id: UUID) -> dict[str, Any]:
 def stream_spot_features(user_id: UUID) -> Iterator[dict[str, Any]]:
     statement = (
         select(
-            *(Spot.id, Spot.lat, Spot.lng, Spot.accuracy_m, Spot.place_label, Spot.caption),
-            *(Spot.media_type, Spot.duration_sec, Spot.captured_at, Spot.created_at),
-            *(Spot.like_count, Spot.dislike_count, Spot.comment_count, Media),
+            Spot.id,
+            Spot.lat,
+            Spot.lng,
+            Spot.accuracy_m,
+            Spot.place_label,
+            Spot.caption,
+            Spot.media_type,
+            Spot.duration_sec,
+            Spot.captured_at,
+            Spot.created_at,
+            Spot.like_count,
+            Spot.dislike_count,
+            Spot.comment_count,
+            Media,
         )
         .join(Spot.media)
         .where(Spot.author_id == user_id)

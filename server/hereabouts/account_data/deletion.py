@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from hereabouts.account_data.visibility import hide_user
 from hereabouts.auth.accounts import lock_account, lock_active_account
 from hereabouts.auth.codes import CodePurpose, discard_code, redeem_code
 from hereabouts.auth.models import Account, SignIn
@@ -13,7 +14,6 @@ from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError
 from hereabouts.core.jobs import enqueue_job
 from hereabouts.media.models import Media, MediaStatus
-from hereabouts.moderation.visibility import hide_user
 from hereabouts.users.handles import release_handle
 from hereabouts.users.models import User
 

@@ -33,8 +33,12 @@ BATCH_SIZE = 100
 def purge_account(account_id: UUID) -> None:
     wait_for_writes_in_flight(account_id)
     batch_functions = [
-        *(purge_spot_batch, purge_reaction_batch, purge_comment_batch),
-        *(purge_follow_batch, purge_media_batch, purge_export_batch),
+        purge_spot_batch,
+        purge_reaction_batch,
+        purge_comment_batch,
+        purge_follow_batch,
+        purge_media_batch,
+        purge_export_batch,
     ]
     for purge_batch in batch_functions:
         # The lock serialises the batches of two runs.
@@ -126,7 +130,12 @@ def purge_export_batch(user_id: UUID) -> int:
 
 def anonymize_surviving_rows(user_id: UUID) -> None:
     """Clear the personal fields. Deleting the user row clears the foreign keys."""
+    own_report_ids = select(Report.id).filter_by(reporter_id=user_id)
     for statement in [
+        # The note of a resolution can describe the reporter.
+        update(ModerationAction)
+        .where(ModerationAction.target_id.in_(own_report_ids))
+        .values(note=""),
         update(Report).filter_by(reporter_id=user_id).values(note=""),
         update(Report).filter_by(subject_user_id=user_id).values(subject_id=None, note=""),
         update(ModerationAction).filter_by(subject_user_id=user_id).values(target_id=None, note=""),

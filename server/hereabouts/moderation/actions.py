@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
+from hereabouts.account_data.deletion import delete_account
+from hereabouts.account_data.visibility import hide_user, unhide_user
 from hereabouts.auth.accounts import find_address_suspension, find_suspension, lock_account
 from hereabouts.auth.models import SignIn, Suspension
 from hereabouts.auth.sign_ins import revoke_sign_ins
@@ -22,7 +24,6 @@ from hereabouts.moderation.models import (
     ReportOutcome,
     SubjectType,
 )
-from hereabouts.moderation.visibility import hide_user, unhide_user
 from hereabouts.spots.deletion import delete_spot
 from hereabouts.spots.models import Spot
 from hereabouts.users.models import User
@@ -109,6 +110,16 @@ def restore_address(email: str, audit: AuditDetails) -> None:
         raise ApiError(409, "not_suspended", f"address {email} is not suspended")
     db.session.delete(suspension)
     record_action(ActionType.RESTORE_USER, None, None, audit)
+
+
+def delete_user(user_id: UUID, audit: AuditDetails) -> None:
+    """Delete the account as its user would. A suspension stays in force for its address."""
+    account = lock_account(user_id)
+    if account is None or account.is_deleted:
+        raise NotFoundError("user", user_id)
+    delete_account(account)
+    # The record has no ids, like every record of a deleted account.
+    record_action(ActionType.DELETE_USER, None, None, audit)
 
 
 def resolve_report(report_id: UUID, outcome: ReportOutcome, audit: AuditDetails) -> None:

@@ -23,7 +23,7 @@ from hereabouts.users.schemas import normalize_handle
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 FINAL_OUTCOMES = [str(outcome) for outcome in ReportOutcome if outcome is not ReportOutcome.PENDING]
 
-moderation_commands = AppGroup("moderation", help="Review reports, remove content, suspend users.")
+moderation_commands = AppGroup("moderation", help="Review reports and act on content and users.")
 limit_option = click.option("--limit", type=click.IntRange(min=1), default=100, show_default=True)
 
 
@@ -57,6 +57,13 @@ def find_user_id(identifier: str) -> UUID | None:
     if "@" in name:
         return db.session.scalar(select(Account.id).filter_by(email=name))
     return db.session.scalar(select(HandleReservation.account_id).filter_by(handle=name))
+
+
+def require_user_id(identifier: str) -> UUID:
+    user_id = find_user_id(identifier)
+    if user_id is None:
+        raise click.ClickException(f"user {identifier!r} does not exist")
+    return user_id
 
 
 @moderation_commands.command("list-reports")
@@ -120,11 +127,9 @@ def remove_comment(comment_id: UUID, audit: AuditDetails) -> str:
 @commit_recorded_action
 def suspend_user(user: str, audit: AuditDetails) -> str:
     """Sign out and hide USER (a handle, id or e-mail address), and refuse their sign-ins."""
-    user_id = find_user_id(user)
-    if user_id is None:
-        raise click.ClickException(f"user {user!r} does not exist")
+    user_id = require_user_id(user)
     actions.suspend_user(user_id, audit)
-    return f"Suspended user {user_id}."
+    return f"Suspended {output.format_user_with_id(user_id)}."
 
 
 @moderation_commands.command("restore-user")
@@ -132,14 +137,27 @@ def suspend_user(user: str, audit: AuditDetails) -> str:
 @commit_recorded_action
 def restore_user(user: str, audit: AuditDetails) -> str:
     """End the suspension of USER. After the account's deletion, give its e-mail address."""
-    if user_id := find_user_id(user):
-        actions.restore_user(user_id, audit)
-        return f"Restored user {user_id}."
     name = normalize_handle(user)
-    if "@" not in name:
-        raise click.ClickException(f"user {user!r} does not exist")
-    actions.restore_address(name, audit)
-    return "The address can sign up again."
+    if "@" in name and find_user_id(user) is None:
+        actions.restore_address(name, audit)
+        return "The address can sign up again."
+    user_id = require_user_id(user)
+    actions.restore_user(user_id, audit)
+    return f"Restored {output.format_user_with_id(user_id)}."
+
+
+@moderation_commands.command("delete-user")
+@click.argument("user")
+@click.option("--yes", is_flag=True, help="Do not ask for confirmation.")
+@commit_recorded_action
+def delete_user(user: str, yes: bool, audit: AuditDetails) -> str:
+    """Permanently delete the account of USER (a handle, id or e-mail address) and its data."""
+    user_id = require_user_id(user)
+    description = output.format_user_with_id(user_id)
+    if not yes:
+        click.confirm(f"Permanently delete {description}?", abort=True)
+    actions.delete_user(user_id, audit)
+    return f"Deleted {description}. A job now removes the data."
 
 
 @moderation_commands.command("list-actions")

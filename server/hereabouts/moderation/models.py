@@ -40,6 +40,7 @@ class ActionType(StrEnum):
     REMOVE_COMMENT = auto()
     SUSPEND_USER = auto()
     RESTORE_USER = auto()
+    DELETE_USER = auto()
 
 
 class Report(Base):

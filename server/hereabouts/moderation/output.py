@@ -28,21 +28,34 @@ def format_user(user_id: UUID | None) -> str:
     return f"@{user.handle}" if user else "-"
 
 
+def format_user_with_id(user_id: UUID | None) -> str:
+    """A handle can change and pass to another user, so commands are safer with the id."""
+    return f"{format_user(user_id)} {user_id}" if user_id else "-"
+
+
 def format_columns(*values: object) -> str:
     return "\t".join(escape_control_characters(str(value or "-")) for value in values)
 
 
 def format_report_line(report: Report) -> str:
     return format_columns(
-        *(report.id, format_time(report.created_at), report.outcome),
-        *(report.reason_code, report.subject_type, format_user(report.subject_user_id)),
+        report.id,
+        format_time(report.created_at),
+        report.outcome,
+        report.reason_code,
+        report.subject_type,
+        format_user(report.subject_user_id),
     )
 
 
 def format_action_line(action: ModerationAction) -> str:
     return format_columns(
-        *(format_time(action.created_at), action.moderator, action.action_type),
-        *(action.target_id, format_user(action.subject_user_id), action.note),
+        format_time(action.created_at),
+        action.moderator,
+        action.action_type,
+        action.target_id,
+        format_user(action.subject_user_id),
+        action.note,
     )
 
 
@@ -69,7 +82,7 @@ def format_report_details(row: Any) -> str:
         "Reporter": format_user(report.reporter_id),
         "Note": report.note,
         "Subject": f"{report.subject_type} {report.subject_id or '-'}",
-        "User": format_user(report.subject_user_id),
+        "User": format_user_with_id(report.subject_user_id),
         "Text": "(deleted)" if row.subject_text is None else row.subject_text,
     } | build_subject_fields(report)
     return "\n".join(f"{name + ':':<10}{format_columns(value)}" for name, value in fields.items())

@@ -65,6 +65,7 @@ def announce_report(report_id: UUID) -> None:
     ]
     if report.subject_type is SubjectType.SPOT and report.subject_id is not None:
         lines.append(f"Link: {build_public_url(f'/s/{report.subject_id}')}")
-    lines += ["", f"To read it, run: flask moderation show-report {report.id}", ""]
+    command = f"flask --app hereabouts.wsgi moderation show-report {report.id}"
+    lines += ["", f"To read it, run: {command}", ""]
     subject = f"New {report.subject_type} report: {report.reason_code}"
     send_mail(get_settings().contact_email, subject, "\n".join(lines))

@@ -83,6 +83,7 @@ def upgrade() -> None:
                 "remove_comment",
                 "suspend_user",
                 "restore_user",
+                "delete_user",
                 name="actiontype",
             ),
             nullable=False,

@@ -162,6 +162,27 @@ def test_reports_and_actions_survive(ana, personal_values, run_pending_jobs, rea
     assert [action.action_type for action in tables["moderation_actions"]] == ["remove_spot"]
 
 
+def test_note_of_a_resolution_goes_with_the_reporter(
+    ana, ben, run_moderation, run_pending_jobs, read_tables
+):
+    report_id = send_report(ana, "user", ben.id).json["id"]
+    run_moderation("resolve-report", report_id, "no_violation", "--note", PRIVATE_TEXT)
+
+    delete_account(ana)
+    run_pending_jobs()
+
+    assert [action.note for action in read_tables()["moderation_actions"]] == [""]
+
+
+def test_moderator_deletion_leaves_nothing_of_the_user(
+    assert_purged, personal_values, run_moderation, run_pending_jobs
+):
+    run_moderation("delete-user", "trail_ana", "--yes")
+    run_pending_jobs()
+
+    assert_purged(personal_values)
+
+
 def test_job_resumes_after_sigkill(
     ana, assert_purged, personal_values, settings, run_pending_jobs, find_wrong_counts
 ):

@@ -51,9 +51,10 @@ def sign_in_by_code(client, inbox):
 def run_moderation(app):
     """Run `flask moderation` with `arguments`, check the exit code and return the output."""
 
-    def run(*arguments, exit_code=0):
+    def run(*arguments, exit_code=0, answer=None):
         result = app.test_cli_runner().invoke(
             args=["moderation", *arguments],
+            input=answer,
             env={"MODERATOR": "mo"},
             catch_exceptions=False,
             color=True,

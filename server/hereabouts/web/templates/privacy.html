@@ -107,7 +107,7 @@
   <h2>Children</h2>
   <p>
     Hereabouts is for people aged 13 and up. If you know of a younger child with an account, tell
-    us and we’ll close it.
+    us and we’ll delete it.
   </p>
 
   <h2>Questions</h2>
