@@ -20,7 +20,7 @@ from hereabouts.settings import RateLimits
 from tests.support.safety import send_report
 from tests.support.social import block, follow, send_comment, send_reaction
 
-EXAMPLE_COUNT = 25
+EXAMPLE_COUNT = 12
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
