@@ -2,9 +2,9 @@
 
 import os
 import shutil
-import tempfile
 from pathlib import Path
 from typing import BinaryIO, Protocol
+from uuid import uuid4
 
 from flask import Response, send_from_directory
 
@@ -32,20 +32,25 @@ class DirectoryStorage:
     def save(self, key: str, source: BinaryIO) -> None:
         path = self.root_directory / key
         path.parent.mkdir(parents=True, exist_ok=True)
-        with tempfile.TemporaryDirectory(dir=path.parent) as staging_directory:
-            staging_path = Path(staging_directory, path.name)
+        # The name lets `delete` find what a killed process left.
+        staging_path = path.with_name(f"{path.name}.{uuid4().hex}.partial")
+        try:
             with staging_path.open("wb") as staging_file:
                 shutil.copyfileobj(source, staging_file)
                 # The phone deletes its copy once the spot is live.
                 staging_file.flush()
                 os.fsync(staging_file.fileno())
             staging_path.replace(path)
+        finally:
+            staging_path.unlink(missing_ok=True)
 
     def open(self, key: str) -> BinaryIO:
         return (self.root_directory / key).open("rb")
 
     def delete(self, key: str) -> None:
-        (self.root_directory / key).unlink(missing_ok=True)
+        path = self.root_directory / key
+        for file_path in [path, *path.parent.glob(f"{path.name}.*.partial")]:
+            file_path.unlink(missing_ok=True)
 
     def build_response(self, key: str, mimetype: str) -> Response:
         return send_from_directory(self.root_directory, key, mimetype=mimetype)

@@ -1,6 +1,9 @@
 """The contract of `MediaStorage`, which both implementations must meet."""
 
 import random
+import signal
+import subprocess
+import sys
 from io import BytesIO
 from uuid import uuid4
 
@@ -11,6 +14,14 @@ from hereabouts.core.circuit_breaker import DependencyError
 from hereabouts.core.storage import DirectoryStorage
 
 CONTENT = bytes(range(256)) * 4
+
+KILLED_SAVE_SCRIPT = """
+import io, os, pathlib, signal, sys
+from hereabouts.core.storage import DirectoryStorage
+
+os.fsync = lambda _descriptor: os.kill(os.getpid(), signal.SIGKILL)
+DirectoryStorage(pathlib.Path(sys.argv[1])).save(sys.argv[2], io.BytesIO(b"private"))
+"""
 
 
 class FailingStream(BytesIO):
@@ -65,6 +76,15 @@ def test_interrupted_save_keeps_the_previous_file(storage, key):
         storage.save(key, FailingStream(b"x" * 100))
 
     assert read_file(storage, key) == CONTENT
+
+
+def test_deletion_removes_the_file_of_a_killed_save(directory_storage, tmp_path):
+    process = subprocess.run([sys.executable, "-c", KILLED_SAVE_SCRIPT, tmp_path, "exports/1.zip"])
+    assert process.returncode == -signal.SIGKILL
+
+    directory_storage.delete("exports/1.zip")
+
+    assert list((tmp_path / "exports").iterdir()) == []
 
 
 def test_deleted_file_cannot_be_opened(storage, key):
