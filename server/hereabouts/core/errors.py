@@ -45,11 +45,6 @@ class NotFoundError(ApiError):
         super().__init__(404, f"{resource_name}_not_found", message)
 
 
-class UnavailableError(ApiError):
-    def __init__(self, message: str) -> None:
-        super().__init__(503, "service_unavailable", message, retry_after_sec=5)
-
-
 def convert_validation_error(error: ValidationError) -> ApiError:
     details = {
         ".".join(map(str, detail["loc"])) or "body": detail
@@ -75,7 +70,8 @@ def convert_exception(error: BaseException) -> ApiError:
     # PostgreSQL is read-only during a failover.
     if isinstance(error, DEPENDENCY_ERRORS) or isinstance(error.__cause__, ReadOnlySqlTransaction):
         logger.warning("a dependency is unavailable", exc_info=error)
-        return UnavailableError("a dependency of the server is unavailable")
+        message = "a dependency of the server is unavailable"
+        return ApiError(503, "service_unavailable", message, retry_after_sec=5)
     logger.error("unhandled exception", exc_info=error)
     return ApiError(500, "internal_error", "the server failed to process the request")
 

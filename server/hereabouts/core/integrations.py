@@ -17,11 +17,11 @@ class SocialClaims:
 
 class SocialTokenVerifier(Protocol):
     def verify_token(self, id_token: str, nonce: str | None) -> SocialClaims:
-        """Raise an `ApiError`: 422 if the token is invalid, 503 if the provider is unreachable."""
+        """Raise 422 if the token is invalid, or `DependencyError` if the provider is down."""
 
 
 class AppleTokenClient(Protocol):
-    """Both methods raise `ApiError` like `SocialTokenVerifier`."""
+    """Both methods raise the same errors as `SocialTokenVerifier`."""
 
     def exchange_code(self, authorization_code: str, subject: str) -> str:
         """Return the refresh token of `subject`."""

@@ -8,12 +8,17 @@ from urllib.parse import unquote
 from flask import Flask, current_app
 from pydantic import AnyUrl
 
-from hereabouts.core.circuit_breaker import CircuitBreaker
+from hereabouts.core.circuit_breaker import CircuitBreaker, DependencyError
 from hereabouts.core.context import get_settings
 from hereabouts.core.errors import ApiError
 from hereabouts.settings import LOOPBACK_HOSTS
 
 SMTP_TIMEOUT_SEC = 5
+
+
+class RefusedRecipientError(ApiError):
+    def __init__(self, reason: str) -> None:
+        super().__init__(422, "email_refused", f"the SMTP server refused the recipient: {reason}")
 
 
 def connect_smtp(url: AnyUrl) -> smtplib.SMTP:
@@ -35,24 +40,33 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
     message["Message-ID"] = make_msgid(domain=settings.public_base_url.host)
     message.set_content(body)
 
-    with cast(CircuitBreaker, current_app.extensions["smtp_breaker"]).guard_call():
-        deliver_message(settings.smtp_url, message, recipient)
+    url = settings.smtp_url
+    breaker = cast(CircuitBreaker, current_app.extensions["smtp_breaker"])
+    with breaker.guard_call(), connect_smtp(url) as connection:
+        if url.scheme == "smtp" and url.host not in LOOPBACK_HOSTS:
+            connection.starttls(context=ssl.create_default_context())
+        if url.username:
+            connection.login(unquote(url.username), unquote(url.password or ""))
+        submit_message(connection, message, recipient)
 
 
-def deliver_message(url: AnyUrl, message: EmailMessage, recipient: str) -> None:
+def submit_message(connection: smtplib.SMTP, message: EmailMessage, recipient: str) -> None:
+    """The refusal of one message is not an `OSError` here, so it does not open the breaker.
+
+    Each cause is dropped because its text can contain the address.
+    """
     try:
-        with connect_smtp(url) as connection:
-            if url.scheme == "smtp" and url.host not in LOOPBACK_HOSTS:
-                connection.starttls(context=ssl.create_default_context())
-            if url.username:
-                connection.login(unquote(url.username), unquote(url.password or ""))
-            connection.send_message(message, to_addrs=[recipient])
+        connection.send_message(message, to_addrs=[recipient])
+    except smtplib.SMTPNotSupportedError:
+        raise RefusedRecipientError("it is not ASCII") from None
     except smtplib.SMTPRecipientsRefused as error:
+        [(status, _reply)] = error.recipients.values()
         # A 4xx reply, such as 452 for a full disk, is temporary.
-        if all(status < 500 for status, _reply in error.recipients.values()):
-            raise
-        # The cause is dropped because its text contains the address.
-        raise ApiError(422, "email_refused", "the SMTP server refused the recipient") from None
+        if status < 500:
+            raise DependencyError(f"SMTP deferred the recipient with status {status}") from None
+        raise RefusedRecipientError(f"the reply has status {status}") from None
+    except smtplib.SMTPDataError as error:
+        raise DependencyError(f"SMTP refused the message with status {error.smtp_code}") from None
 
 
 def configure_mail(app: Flask) -> None:
