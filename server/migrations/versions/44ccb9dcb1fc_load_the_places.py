@@ -12,8 +12,8 @@ from psycopg import Connection
 
 from hereabouts.geocoding.models import PLACES_PATH
 
-revision = "5f1c0a7be3d4"
-down_revision = "1a523b70b48e"
+revision = "44ccb9dcb1fc"
+down_revision = "9390725eb9c7"
 
 CHUNK_SIZE_BYTES = 256 * 1024
 
