@@ -4,7 +4,11 @@ import {
   type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { prependCachedItem, updateCachedItems } from './cacheUpdates';
+import {
+  findCachedItem,
+  prependCachedItem,
+  updateCachedItems,
+} from './cacheUpdates';
 import { apiClient } from './client';
 import { readUnlessNotFound } from './notFound';
 import { usePagedQuery, type PagedQuery } from './pagination';
@@ -47,6 +51,10 @@ export function usePostComment(
         request,
       );
       const comments = { queryKey: buildCommentsKey(spotId) };
+      // After a lost response, a refetch may already have listed and counted the comment.
+      if (findCachedItem(queryClient, comments, response.data.id)) {
+        return;
+      }
       prependCachedItem(queryClient, comments, response.data);
       // A list that failed to load has no page to add the comment to.
       queryClient.refetchQueries({

@@ -30,7 +30,11 @@ test('only the ten newest searches are kept', async () => {
 test('sign-out clears searches and drafts, and keeps the push token', async () => {
   const state = await reduceActions([
     addRecentSearch('ana'),
-    setCommentDraft({ spotId: 'spot-1', text: 'Half a thought' }),
+    setCommentDraft({
+      spotId: 'spot-1',
+      text: 'Half a thought',
+      idempotencyKey: 'key',
+    }),
     setPushToken('token'),
     signedOut(),
   ]);

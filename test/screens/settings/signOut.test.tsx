@@ -46,7 +46,9 @@ async function renderFirstUser() {
   await writeStoredValue(device.storage, 'recentSearches', {
     searchTexts: [MARKER],
   });
-  await writeStoredValue(device.storage, 'commentDrafts', { spot: MARKER });
+  await writeStoredValue(device.storage, 'commentDrafts', {
+    spot: { text: MARKER, idempotencyKey: 'key' },
+  });
   const app = await renderProfileTab({
     device,
     session: { token: MARKER, userId: OWN_USER_ID },

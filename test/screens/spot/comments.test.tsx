@@ -26,6 +26,13 @@ async function sendComment(text) {
   await pressButton('Send');
 }
 
+async function reopenSpot(device) {
+  await pressButton('Back');
+  await act(async () => device.links.emit(buildSpotLink(SPOT_ID)));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
 test('a sent comment is listed and counted, and the field empties', async () => {
   await renderSpotDetail({ routes: { [POST_ROUTE]: POSTED_REPLY } });
 
@@ -45,21 +52,65 @@ test('a failed comment keeps its text and shows the error', async () => {
   expect(await findCommentField()).toHaveDisplayValue('Lovely');
 });
 
-test('a retry reuses the idempotency key, and edited text gets a new one', async () => {
+async function listKeysOfFailedAttempts(texts) {
   const { server } = await renderSpotDetail({
     routes: { [POST_ROUTE]: NETWORK_FAILURE },
   });
-
-  for (const text of ['Lovely', 'Lovely', 'Lovely light']) {
+  for (const text of texts) {
     await sendComment(text);
     await screen.findByText(/Can't reach Hereabouts/);
   }
+  return server.getRequests(POST_ROUTE).map(({ body }) => body.idempotencyKey);
+}
 
-  const [firstKey, retryKey, editedKey] = server
-    .getRequests(POST_ROUTE)
-    .map(request => request.body.idempotencyKey);
-  expect(retryKey).toBe(firstKey);
-  expect(editedKey).not.toBe(firstKey);
+test('a retry reuses the idempotency key', async () => {
+  const keys = await listKeysOfFailedAttempts(['Lovely', 'Lovely ']);
+
+  expect(keys).toEqual([keys[0], keys[0]]);
+});
+
+test('edited text gets a new idempotency key', async () => {
+  const keys = await listKeysOfFailedAttempts(['Lovely', 'Lovely light']);
+
+  expect(new Set(keys).size).toBe(2);
+});
+
+test('a retry reuses the idempotency key after the spot is reopened', async () => {
+  const { device, server } = await renderSpotDetail({
+    routes: { [POST_ROUTE]: NETWORK_FAILURE },
+  });
+  await sendComment('Lovely');
+  await reopenSpot(device);
+
+  await pressButton('Send');
+
+  const [firstRequest, retryRequest] = server.getRequests(POST_ROUTE);
+  expect(retryRequest.body).toEqual(firstRequest.body);
+});
+
+test('a retry of a comment that is already listed does not count it twice', async () => {
+  await renderSpotDetail({
+    spot: buildSpot({ commentCount: 1 }),
+    comments: [POSTED_REPLY.data],
+    routes: { [POST_ROUTE]: POSTED_REPLY },
+  });
+  await screen.findByText('Lovely');
+
+  await sendComment('Lovely');
+
+  await screen.findByRole('button', { name: 'Send', disabled: true });
+  expect(await findButton('Comment, 1 comment')).toBeVisible();
+});
+
+test('a comment that fails after the spot has closed is reported', async () => {
+  const route = createDeferredRoute();
+  await renderSpotDetail({ routes: { [POST_ROUTE]: route.handler } });
+  await sendComment('Lovely');
+  await pressButton('Back');
+
+  await route.sendReply(NETWORK_FAILURE);
+
+  expect(await screen.findByText(/Your comment wasn't sent/)).toBeVisible();
 });
 
 test('text that is typed while a comment is being sent is kept', async () => {
@@ -77,9 +128,8 @@ test('text that is typed while a comment is being sent is kept', async () => {
 test('an unsent comment is still there when the spot opens again', async () => {
   const { device } = await renderSpotDetail();
   fireEvent.changeText(await findCommentField(), 'Half a thought');
-  await pressButton('Back');
 
-  await act(async () => device.links.emit(buildSpotLink(SPOT_ID)));
+  await reopenSpot(device);
 
   expect(await findCommentField()).toHaveDisplayValue('Half a thought');
 });

@@ -1,10 +1,14 @@
+import { useEffect, useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { usePostComment } from '../../../api/comments';
 import { describeError } from '../../../api/errorMessages';
+import { useToast } from '../../../components/Toast';
 import { COMMENT_MAX_LENGTH } from '../../../config/limits';
 import { clearSentDraft, setCommentDraft } from '../../../store/commentDrafts';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { findLengthError } from '../../../utils/validation';
+
+const EMPTY_DRAFT = { text: '', idempotencyKey: '' };
 
 interface CommentDraft {
   text: string;
@@ -20,35 +24,55 @@ export function useCommentDraft(
   onSent: () => void,
 ): CommentDraft {
   const dispatch = useAppDispatch();
-  const text = useAppSelector(state => state.commentDrafts[spotId] ?? '');
+  const showToast = useToast();
+  const { text, idempotencyKey } = useAppSelector(
+    state => state.commentDrafts[spotId] ?? EMPTY_DRAFT,
+  );
   const mutation = usePostComment(spotId);
+  const isMountedRef = useRef(false);
   const trimmedText = text.trim();
   const lengthError = findLengthError(text, COMMENT_MAX_LENGTH);
-  const failedRequest =
-    mutation.isError && mutation.variables.text === trimmedText
-      ? mutation.variables
-      : null;
+  const hasFailed =
+    mutation.isError && mutation.variables.idempotencyKey === idempotencyKey;
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function setText(nextText: string): void {
+    const isSameComment = nextText.trim() === trimmedText;
+    dispatch(
+      setCommentDraft({
+        spotId,
+        text: nextText,
+        idempotencyKey: isSameComment ? idempotencyKey : createUuid(),
+      }),
+    );
+  }
 
   async function sendComment(): Promise<void> {
     try {
-      // A retry reuses its key, since the failed request may have reached the server.
-      await mutation.mutateAsync(
-        failedRequest ?? { text: trimmedText, idempotencyKey: createUuid() },
-      );
-    } catch {
-      // `errorMessage` reports the failure.
+      await mutation.mutateAsync({ text: trimmedText, idempotencyKey });
+    } catch (error) {
+      // While the spot is open, `errorMessage` reports the failure.
+      if (!isMountedRef.current) {
+        showToast(`Your comment wasn't sent. ${describeError(error)}`);
+      }
       return;
     }
-    dispatch(clearSentDraft({ spotId, text }));
+    dispatch(clearSentDraft({ spotId, text, idempotencyKey }));
     onSent();
   }
 
   return {
     text,
-    errorMessage: failedRequest ? describeError(mutation.error) : lengthError,
+    errorMessage: hasFailed ? describeError(mutation.error) : lengthError,
     canSend: trimmedText !== '' && !lengthError && !mutation.isPending,
     isSending: mutation.isPending,
-    setText: value => dispatch(setCommentDraft({ spotId, text: value })),
+    setText,
     sendComment,
   };
 }
