@@ -7,7 +7,9 @@ import { usePagedQuery, type PagedQuery } from './pagination';
 import { resetPins } from './pins';
 import {
   buildUserKey,
+  COMMENT_LISTS,
   NOTIFICATIONS_KEY,
+  SPOT_DETAILS,
   SPOT_LISTS,
   USER_LISTS,
 } from './queryKeys';
@@ -45,24 +47,12 @@ export function removeUserFromCache(
     items.filter(item => item.authorId !== userId);
 
   queryClient.setQueryData(buildUserKey(userId), null);
-  queryClient.setQueriesData<Spot | null>(
-    {
-      queryKey: ['spots'],
-      predicate: ({ queryKey, state }) =>
-        queryKey.length === 2 &&
-        (state.data as Spot | null | undefined)?.authorId === userId,
-    },
-    null,
+  queryClient.setQueriesData<Spot | null>(SPOT_DETAILS, spot =>
+    // Returning undefined leaves the query untouched.
+    spot?.authorId === userId ? null : undefined,
   );
   updateCachedItems(queryClient, SPOT_LISTS, excludeAuthor);
-  updateCachedItems(
-    queryClient,
-    {
-      queryKey: ['spots'],
-      predicate: ({ queryKey }) => queryKey[2] === 'comments',
-    },
-    excludeAuthor,
-  );
+  updateCachedItems(queryClient, COMMENT_LISTS, excludeAuthor);
   updateCachedItems<User>(queryClient, USER_LISTS, users =>
     users.filter(user => user.id !== userId),
   );

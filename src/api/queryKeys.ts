@@ -42,3 +42,21 @@ export const USER_LISTS: QueryFilters = {
     resource === 'search' ||
     (resource === 'users' && (kind === 'followers' || kind === 'following')),
 };
+
+/** Matches the queries of one user. */
+export const USER_PROFILES: QueryFilters = {
+  queryKey: ['users'],
+  predicate: ({ queryKey }) => queryKey.length === 2,
+};
+
+/** Matches the queries of one spot. */
+export const SPOT_DETAILS: QueryFilters = {
+  queryKey: ['spots'],
+  predicate: ({ queryKey }) => queryKey.length === 2,
+};
+
+/** Matches the paged queries whose items are comments. */
+export const COMMENT_LISTS: QueryFilters = {
+  queryKey: ['spots'],
+  predicate: ({ queryKey: [, , kind] }) => kind === 'comments',
+};

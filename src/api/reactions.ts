@@ -21,8 +21,14 @@ function applyReaction(
   state: ReactionState,
   reaction: ReactionValue | null,
 ): ReactionState {
+  // A socket event updates the counts but not `viewerReaction`, which another device may have removed.
   const adjustCount = (count: number, value: ReactionValue): number =>
-    count - Number(state.viewerReaction === value) + Number(reaction === value);
+    Math.max(
+      0,
+      count -
+        Number(state.viewerReaction === value) +
+        Number(reaction === value),
+    );
   return {
     likeCount: adjustCount(state.likeCount, 'like'),
     dislikeCount: adjustCount(state.dislikeCount, 'dislike'),

@@ -8,14 +8,20 @@ import { OWN_USER_KEY } from './me';
 import { addPin, removePin } from './pins';
 import {
   buildSpotKey,
-  buildUserKey,
   buildUserListKey,
   NOTIFICATIONS_KEY,
   SPOT_LISTS,
+  USER_PROFILES,
 } from './queryKeys';
 import type { Schemas } from './types';
 
 type Spot = Schemas['Spot'];
+
+/** Only the profiles on an open screen are refetched. */
+function refreshSpotCounts(queryClient: QueryClient): void {
+  queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
+  queryClient.invalidateQueries(USER_PROFILES);
+}
 
 /** Shows the viewer's new live spot in their grid, in their count and on the map. */
 export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
@@ -26,11 +32,7 @@ export function addPostedSpot(queryClient: QueryClient, spot: Spot): void {
     spot,
   );
   addPin(queryClient, spot);
-  queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
-  queryClient.invalidateQueries({
-    queryKey: buildUserKey(spot.authorId),
-    exact: true,
-  });
+  refreshSpotCounts(queryClient);
 }
 
 export function updateListedSpot(
@@ -67,6 +69,6 @@ export function removeSpotFromCache(
     spots.filter(spot => spot.id !== spotId),
   );
   removePin(queryClient, spotId);
-  queryClient.invalidateQueries({ queryKey: OWN_USER_KEY });
+  refreshSpotCounts(queryClient);
   queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
 }

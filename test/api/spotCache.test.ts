@@ -51,6 +51,15 @@ test('a removed spot leaves the feed, the grid and the pins', () => {
   expect(queryClient.getQueryData(pinsKey).items).toEqual([]);
 });
 
+test("a removed spot invalidates its author's spot count", () => {
+  const authorKey = ['users', SPOT.authorId];
+  queryClient.setQueryData(authorKey, { spotCount: 1 });
+
+  removeSpotFromCache(queryClient, SPOT.id);
+
+  expect(queryClient.getQueryState(authorKey).isInvalidated).toBe(true);
+});
+
 test('a change survives a fetch that started before it', async () => {
   const pendingFetch = queryClient.fetchQuery({
     queryKey: ['feed'],

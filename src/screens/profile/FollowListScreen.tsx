@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFollowList } from '../../api/follows';
+import { buildUserListKey } from '../../api/queryKeys';
 import { EmptyState } from '../../components/EmptyState';
 import { FollowableUserRow } from '../../components/FollowableUserRow';
 import { PagedList } from '../../components/PagedList';
@@ -7,6 +8,7 @@ import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import type { ScreenProps } from '../../utils/routes';
 
 const TEXTS = {
@@ -20,6 +22,7 @@ export function FollowListScreen({
   const { userId, kind } = route.params;
   const query = useFollowList(userId, kind);
   const openTab = useOpenTab();
+  useRefreshOnFocus(buildUserListKey(userId, kind));
   return (
     <Screen>
       <ScreenHeader title={TEXTS[kind].title} />

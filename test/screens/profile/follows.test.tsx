@@ -35,6 +35,8 @@ async function renderFollowers(users, routes = {}) {
   return app;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a follow shows at once in the button and the count', async () => {
   await renderFollowers([THEO], {
     [FOLLOW_ROUTE]: createDeferredRoute().handler,
@@ -43,7 +45,7 @@ test('a follow shows at once in the button and the count', async () => {
 
   await pressButton('Follow @birdlines');
 
-  expect(await findButton('Following @birdlines')).toBeVisible();
+  expect(await findButton('Unfollow @birdlines')).toBeVisible();
   expect(await findButton('8 followers')).toBeVisible();
 });
 
@@ -71,6 +73,25 @@ test('a follow on a profile shows in the list below it', async () => {
   await pressButton('Back');
 
   expect(await findButton('Following @birdlines')).toBeVisible();
+});
+
+test('an unfollow on a profile removes the row from the Following list below it', async () => {
+  const followingRoute = `GET /users/${OWN_USER_ID}/following`;
+  const followee = { ...THEO, isFollowing: true };
+  const { server } = await renderFollowers([], {
+    [followingRoute]: buildPageReply([followee]),
+    [USER_ROUTE]: { data: followee },
+    [`DELETE /users/${OTHER_USER_ID}/follow`]: { status: 204 },
+  });
+  await pressButton('Back');
+  await pressButton('0 following');
+  await pressButton(/Theo Marsh/);
+  await pressButton('Unfollow @birdlines');
+  server.routes[followingRoute] = buildPageReply([]);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Not following anyone yet.')).toBeVisible();
 });
 
 test('the viewer has no Follow button in a list', async () => {

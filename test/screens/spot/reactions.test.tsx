@@ -38,6 +38,8 @@ function receiveLikeCount(likeCount) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("a like shows at once, and then takes the server's count", async () => {
   const { sendReply } = await renderSpotWithFiveLikes();
 
@@ -101,4 +103,17 @@ test('a socket event that precedes the response does not count a like twice', as
   await sendReply(NETWORK_FAILURE);
 
   expect(await findButton('Like, 5 likes')).toBeVisible();
+});
+
+test('removing a like that another device already removed never counts below 0', async () => {
+  await renderSpotDetail({
+    spot: buildSpot({ likeCount: 1, viewerReaction: 'like' }),
+    routes: { [REACTION_ROUTE]: createDeferredRoute().handler },
+  });
+  await findButton('Remove like, 1 like');
+  await receiveLikeCount(0);
+
+  await pressButton('Remove like, 0 likes');
+
+  expect(await findButton('Like, 0 likes')).toBeVisible();
 });

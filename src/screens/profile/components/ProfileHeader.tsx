@@ -33,7 +33,7 @@ export function ProfileHeader({ user }: { user: User }): ReactElement {
       {isViewer ? (
         <OwnProfileActions />
       ) : (
-        <FollowButton user={user} size="medium" />
+        <FollowButton user={user} size="medium" followingLabel="Unfollow" />
       )}
     </View>
   );

@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { User } from '../../../api/users';
 import { MenuButton } from '../../../components/MenuButton';
-import type { MenuItem } from '../../../components/MenuSheet';
-import { useFollow } from '../../../hooks/useFollow';
 import { useSafetyMenu } from '../../safety/hooks/useSafetyMenu';
 
 /** The menu on another user's profile. */
 export function UserMenu({ user }: { user: User }): ReactElement {
-  const { isFollowing, toggleFollow } = useFollow(user);
   const navigation = useNavigation();
   const safetyMenu = useSafetyMenu({
     subject: {
@@ -19,17 +16,9 @@ export function UserMenu({ user }: { user: User }): ReactElement {
     },
     onHidden: () => navigation.goBack(),
   });
-  const items: MenuItem[] = [
-    {
-      icon: isFollowing ? 'account-minus-outline' : 'account-plus-outline',
-      label: isFollowing ? 'Unfollow' : 'Follow',
-      onPress: toggleFollow,
-    },
-    ...safetyMenu.items,
-  ];
   return (
     <>
-      <MenuButton label="Profile options" items={items} />
+      <MenuButton label="Profile options" items={safetyMenu.items} />
       {safetyMenu.modal}
     </>
   );
