@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useOwnUser } from '../../api/me';
-import { ErrorState } from '../../components/ErrorState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { OwnUserScreen } from '../../components/OwnUserScreen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useTheme } from '../../styles/useTheme';
 import { EditProfileForm } from './form/EditProfileForm';
@@ -23,17 +20,11 @@ function FormSkeleton(): ReactElement {
 }
 
 export function EditProfileScreen(): ReactElement {
-  const query = useOwnUser();
   return (
-    <Screen>
-      <ScreenHeader title="Edit profile" />
-      {query.data ? (
-        <EditProfileForm user={query.data} />
-      ) : query.isFetching ? (
-        <FormSkeleton />
-      ) : (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      )}
-    </Screen>
+    <OwnUserScreen
+      title="Edit profile"
+      skeleton={<FormSkeleton />}
+      renderContent={user => <EditProfileForm user={user} />}
+    />
   );
 }

@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldMessage } from '../../components/FieldMessage';
 import { FormLayout } from '../../components/FormLayout';
+import { OwnUserScreen } from '../../components/OwnUserScreen';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
 import { useDevice } from '../../device/DeviceContext';
@@ -20,7 +21,6 @@ import {
 import { formatQuantity } from '../../utils/format';
 import { normalizeHandle } from '../../utils/text';
 import { FactList, type Fact } from './components/FactList';
-import { OwnUserScreen } from './components/OwnUserScreen';
 
 function listConsequences(uploadCount: number): Fact[] {
   const facts: Fact[] = [

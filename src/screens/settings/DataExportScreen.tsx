@@ -3,18 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { requestDataExport } from '../../api/account';
-import { describeError } from '../../api/errorMessages';
-import { isTransientError } from '../../api/errors';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/FieldMessage';
 import { FormLayout } from '../../components/FormLayout';
+import { OwnUserScreen } from '../../components/OwnUserScreen';
+import { ScrollableState } from '../../components/ScrollableState';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenPage } from '../../hooks/useOpenPage';
 import { useTheme } from '../../styles/useTheme';
 import { FactList, type Fact } from './components/FactList';
-import { OwnUserScreen } from './components/OwnUserScreen';
 
 const CONTENTS: Fact[] = [
   { icon: 'account-outline', text: 'Your profile' },
@@ -34,29 +33,25 @@ function ExportRequest({ email }: { email: string }): ReactElement {
 
   if (request.isSuccess) {
     return (
-      <EmptyState
-        icon="email-fast-outline"
-        title={SUCCESS_TITLE}
-        description={`We'll e-mail a link to ${email} when it's ready.`}
-        action={{ label: 'Done', onPress: () => navigation.goBack() }}
-      />
+      <ScrollableState>
+        <EmptyState
+          icon="email-fast-outline"
+          title={SUCCESS_TITLE}
+          description={`We'll e-mail a link to ${email} when it's ready.`}
+          action={{ label: 'Done', onPress: () => navigation.goBack() }}
+        />
+      </ScrollableState>
     );
   }
   return (
     <FormLayout
       footer={
-        <>
-          {request.isError && (
-            <FieldMessage text={describeError(request.error)} />
-          )}
-          <Button
-            label={
-              isTransientError(request.error) ? 'Retry' : 'E-mail me a link'
-            }
-            isLoading={request.isPending}
-            onPress={() => request.mutate()}
-          />
-        </>
+        <SubmitButton
+          label="E-mail me a link"
+          error={request.error}
+          isLoading={request.isPending}
+          onPress={() => request.mutate()}
+        />
       }
     >
       <View style={tw`gap-1.5`}>
@@ -84,15 +79,17 @@ export function DataExportScreen(): ReactElement {
         email ? (
           <ExportRequest email={email} />
         ) : (
-          <EmptyState
-            icon="email-off-outline"
-            title="Your account has no e-mail address."
-            description="We have nowhere to send your link. Write to us to get your data."
-            action={{
-              label: 'Contact us',
-              onPress: () => openPage('/contact'),
-            }}
-          />
+          <ScrollableState>
+            <EmptyState
+              icon="email-off-outline"
+              title="Your account has no e-mail address."
+              description="We have nowhere to send your link. Write to us to get your data."
+              action={{
+                label: 'Contact us',
+                onPress: () => openPage('/contact'),
+              }}
+            />
+          </ScrollableState>
         )
       }
     />

@@ -4,10 +4,8 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { sendSignInCode } from '../../../api/auth';
-import { describeError } from '../../../api/errorMessages';
-import { getApiErrorCode, isTransientError } from '../../../api/errors';
-import { Button } from '../../../components/Button';
-import { FieldMessage } from '../../../components/FieldMessage';
+import { getApiErrorCode } from '../../../api/errors';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { TextField } from '../../../components/TextField';
 import { useTheme } from '../../../styles/useTheme';
 
@@ -62,11 +60,9 @@ export function EmailForm(): ReactElement {
           />
         )}
       />
-      {sending.isError && !isAddressRefused && (
-        <FieldMessage text={describeError(sending.error)} />
-      )}
-      <Button
-        label={isTransientError(sending.error) ? 'Retry' : 'Send me a code'}
+      <SubmitButton
+        label="Send me a code"
+        error={isAddressRefused ? null : sending.error}
         isLoading={sending.isPending}
         onPress={() => submitEmail()}
       />

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { describeError } from '../../../api/errorMessages';
-import { isTransientError } from '../../../api/errors';
-import { Button } from '../../../components/Button';
-import { FieldMessage } from '../../../components/FieldMessage';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { isHandleError, type ProfileForm } from './useProfileForm';
 
 interface SaveProfileButtonProps {
@@ -23,15 +20,11 @@ export function SaveProfileButton({
     }
   });
   return (
-    <>
-      {saving.isError && !isHandleError(saving.error) && (
-        <FieldMessage text={describeError(saving.error)} />
-      )}
-      <Button
-        label={isTransientError(saving.error) ? 'Retry' : label}
-        isLoading={saving.isPending}
-        onPress={() => submitForm()}
-      />
-    </>
+    <SubmitButton
+      label={label}
+      error={isHandleError(saving.error) ? null : saving.error}
+      isLoading={saving.isPending}
+      onPress={() => submitForm()}
+    />
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { describeError } from '../../../api/errorMessages';
-import { isTransientError } from '../../../api/errors';
 import type { ReasonCode } from '../../../api/reports';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { FieldMessage } from '../../../components/FieldMessage';
 import { Icon } from '../../../components/Icon';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
 import { REPORT_NOTE_MAX_LENGTH } from '../../../config/limits';
@@ -74,9 +71,9 @@ export function ReportForm({
         />
       </ScrollView>
       <View style={tw`gap-2 px-5 pt-1`}>
-        {error && <FieldMessage text={describeError(error)} />}
-        <Button
-          label={isTransientError(error) ? 'Retry' : 'Send report'}
+        <SubmitButton
+          label="Send report"
+          error={error}
           disabled={Boolean(noteError)}
           isLoading={isSending}
           onPress={onSend}
