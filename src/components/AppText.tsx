@@ -17,6 +17,16 @@ const DEFAULT_WEIGHTS: Record<Variant, Weight> = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** Headings grow less, as in both platforms' own scales, so that a long word still fits on a line. */
+const MAX_FONT_SCALES: Record<Variant, number> = {
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.8,
+  body: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+  label: MAX_FONT_SCALE,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: Variant;
   weight?: Weight;
@@ -33,7 +43,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { fontFamily: FONT_FAMILIES[weight], color: colors[color] },

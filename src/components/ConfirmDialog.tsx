@@ -82,13 +82,13 @@ export function ConfirmDialog({
         onAccessibilityEscape={cancelAction}
         style={tw`w-full max-w-88 shrink rounded-sheet border border-border bg-surface`}
       >
-        <ScrollView contentContainerStyle={tw`gap-2 p-6`}>
+        <ScrollView contentContainerStyle={tw`gap-2 px-6 pt-6`}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-          <AppText color="foreground-muted" style={tw`mb-3`}>
-            {description}
-          </AppText>
+          <AppText color="foreground-muted">{description}</AppText>
+        </ScrollView>
+        <View style={tw`gap-2 px-6 pt-5 pb-6`}>
           {errorMessage && <FieldMessage text={errorMessage} />}
           <Button
             label={confirmLabel}
@@ -101,7 +101,7 @@ export function ConfirmDialog({
             variant="secondary"
             onPress={cancelAction}
           />
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );

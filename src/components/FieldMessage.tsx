@@ -28,7 +28,11 @@ export function FieldMessage({
       {tone === 'error' && (
         <Icon name="alert-circle-outline" size={18} color="danger" />
       )}
-      <AppText variant="caption" color={TONE_COLORS[tone]} style={tw`flex-1`}>
+      <AppText
+        variant="caption"
+        color={TONE_COLORS[tone]}
+        style={tw`flex-1 min-w-0`}
+      >
         {text}
       </AppText>
     </View>

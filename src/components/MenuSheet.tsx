@@ -45,10 +45,10 @@ export function MenuSheet({
             <Touchable
               key={item.label}
               onPress={() => sheetRef.current?.close(item.onPress)}
-              style={tw`flex-row items-center gap-4 min-h-14 px-1`}
+              style={tw`flex-row items-center gap-4 min-h-14 px-1 py-1.5`}
             >
               <Icon name={item.icon} color={color} />
-              <AppText weight="medium" color={color} style={tw`flex-1`}>
+              <AppText weight="medium" color={color} style={tw`flex-1 min-w-0`}>
                 {item.label}
               </AppText>
             </Touchable>

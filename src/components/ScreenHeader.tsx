@@ -5,6 +5,9 @@ import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** Keeps the longest fixed title whole on a 320 pt screen. */
+const TITLE_MAX_FONT_SCALE = 1.35;
+
 interface ScreenHeaderProps {
   title?: string;
   trailing?: ReactNode;
@@ -27,7 +30,12 @@ export function ScreenHeader({
       />
       <View style={tw`flex-1 items-center`}>
         {title && (
-          <AppText role="heading" variant="subheading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

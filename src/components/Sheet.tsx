@@ -44,7 +44,7 @@ export function Sheet({
   onClosed,
   children,
 }: SheetProps): ReactElement {
-  const { tw } = useTheme();
+  const { tw, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const dimensions = useWindowDimensions();
   const durationMs = useReducedMotion() ? 0 : MOTION_DURATION_MS;
@@ -98,6 +98,8 @@ export function Sheet({
         // `shrink` lets the sheet give way to the keyboard instead of leaving the screen.
         container: [
           tw`shrink bg-surface rounded-t-sheet`,
+          // The dark surface is too close to the backdrop to show the sheet's edge.
+          colorScheme === 'dark' && tw`border border-b-0 border-border`,
           { paddingBottom: bottomPadding },
         ],
         draggableIcon: tw`w-9 h-1 bg-border`,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { User } from '../api/users';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../styles/useTheme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -19,13 +20,22 @@ export function UserRow({
   onPress,
 }: UserRowProps): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const Identity = onPress ? Touchable : View;
   return (
-    <View style={tw`flex-row items-center gap-3 px-5`}>
+    <View
+      style={tw.style(
+        'px-5',
+        hasLargeText ? 'pb-3' : 'flex-row items-center gap-3',
+      )}
+    >
       <Identity
         accessible
         onPress={onPress}
-        style={tw`flex-1 flex-row items-center gap-3 py-2.5`}
+        style={tw.style(
+          'flex-row items-center gap-3 py-2.5',
+          !hasLargeText && 'flex-1',
+        )}
       >
         <Avatar photoUrl={user.photoUrl} name={user.displayName} size={48} />
         <View style={tw`flex-1 items-start`}>

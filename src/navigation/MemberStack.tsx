@@ -14,14 +14,15 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpotDetailScreen } from '../screens/spot/SpotDetailScreen';
 import { UploadQueueProvider } from '../uploads/UploadQueueProvider';
 import { MainTabs } from './MainTabs';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { Stack, useStackOptions } from './Stack';
 
 export function MemberStack(): ReactElement {
+  const stackOptions = useStackOptions();
   useRealtimeUpdates();
   usePushRegistration();
   return (
     <UploadQueueProvider>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen
           name="CapturePreview"

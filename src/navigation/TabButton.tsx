@@ -53,6 +53,9 @@ export function TabButton({
       role="tab"
       aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
       aria-selected={isSelected}
+      // The labels do not scale, so iOS enlarges one on a long press, as in its own tab bar.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
       onPress={onPress}
       // Reversed, so that the text reads in the order of the label: name, then count.
       style={tw`flex-1 flex-col-reverse items-center justify-center gap-0.5`}

@@ -16,13 +16,14 @@ export function formatQuantity(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** "1,204", then "12.3K" and "1.2M". Rounds down, so a count is never overstated. */
+/** "1,204", then "12.3K", "123K" and "1.2M". Rounds down, so a count is never overstated. */
 export function formatCount(count: number): string {
   if (count < 10_000) {
     return count.toLocaleString('en-US');
   }
   const [divisor, suffix] = count < 1_000_000 ? [1000, 'K'] : [1_000_000, 'M'];
-  return `${Math.floor((count * 10) / divisor) / 10}${suffix}`;
+  const value = Math.floor((count * 10) / divisor) / 10;
+  return `${value < 100 ? value : Math.floor(value)}${suffix}`;
 }
 
 /** "1 like", "1.2M likes". */

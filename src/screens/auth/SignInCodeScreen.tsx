@@ -85,7 +85,7 @@ export function SignInCodeScreen({
           </AppText>
           <AppText color="foreground-muted">
             Enter the 6-digit code we sent to{' '}
-            <AppText weight="semibold">{email}</AppText>.
+            <AppText weight="semibold">{email}</AppText>
           </AppText>
         </View>
         <CodeInput

@@ -60,7 +60,7 @@ export function OwnProfileScreen(): ReactElement {
       labels={SECTIONS}
       selectedLabel={section}
       onSelect={nextSection => {
-        listRef.current?.scrollToOffset({ offset: 0 });
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
         setIsHeaderScrolledAway(false);
         setSection(nextSection);
       }}

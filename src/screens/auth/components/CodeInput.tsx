@@ -36,11 +36,7 @@ export function CodeInput({
               hasError && 'border-danger',
             )}
           >
-            <AppText
-              variant="title"
-              weight="semibold"
-              maxFontSizeMultiplier={1.4}
-            >
+            <AppText variant="title" weight="semibold">
               {code[index]}
             </AppText>
           </View>

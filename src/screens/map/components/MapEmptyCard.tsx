@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectTimeFilter } from '../../../store/preferences';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 
 const MESSAGE = 'No spots here in this time range.';
@@ -21,6 +22,7 @@ export function MapEmptyCard({
   onZoomOut,
 }: MapEmptyCardProps): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const isFiltered = useAppSelector(
@@ -41,18 +43,22 @@ export function MapEmptyCard({
   }
 
   return (
-    <View
-      style={tw`max-w-full items-center gap-3 px-6 py-5 rounded-media map-control`}
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={tw`grow-0 max-w-full rounded-media map-control`}
+      contentContainerStyle={tw`items-center gap-3 px-6 py-5`}
     >
-      <View
-        style={tw`w-11 h-11 items-center justify-center rounded-full bg-accent-surface`}
-      >
-        <Icon name="map-marker-off-outline" color="accent-foreground" />
-      </View>
+      {!hasLargeText && (
+        <View
+          style={tw`w-11 h-11 items-center justify-center rounded-full bg-accent-surface`}
+        >
+          <Icon name="map-marker-off-outline" color="accent-foreground" />
+        </View>
+      )}
       <AppText weight="semibold" style={tw`text-center`}>
         {MESSAGE}
       </AppText>
       <Button variant="secondary" size="pill" {...chooseAction()} />
-    </View>
+    </ScrollView>
   );
 }

@@ -5,11 +5,11 @@ import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 import { formatSpotsHere } from '../formatSpotsHere';
 import type { MapPins } from '../hooks/useMapPins';
 
-const THUMBNAIL_COUNT = 3;
 const PILL_CLASSES =
   'self-center max-w-full min-h-12 flex-row items-center gap-2.5 rounded-full map-control';
 
@@ -23,6 +23,7 @@ export function SpotsInViewButton({
   onPress,
 }: SpotsInViewButtonProps): ReactElement | null {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
 
   if (pinsInView.length === 0) {
@@ -36,6 +37,7 @@ export function SpotsInViewButton({
     ) : null;
   }
 
+  const thumbnailCount = hasLargeText ? 1 : 3;
   const label = formatSpotsHere(pinsInView.length, isCapped);
   return (
     <Touchable
@@ -44,7 +46,7 @@ export function SpotsInViewButton({
       style={tw.style(PILL_CLASSES, 'pl-2 pr-3')}
     >
       <View style={tw`flex-row pl-2.5`}>
-        {pinsInView.slice(0, THUMBNAIL_COUNT).map(pin => (
+        {pinsInView.slice(0, thumbnailCount).map(pin => (
           <View key={pin.id} style={tw`-ml-2.5 p-0.5 rounded-full bg-surface`}>
             <Image
               source={{ uri: pin.thumbUrl }}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 import type { TimeFilterName } from '../../../utils/timeFilter';
 
@@ -23,6 +24,7 @@ export function TimeFilterBar({
   onSelect,
 }: TimeFilterBarProps): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
@@ -49,7 +51,8 @@ export function TimeFilterBar({
             >
               <View
                 style={tw.style(
-                  'min-h-10 px-1.5 items-center justify-center rounded-full',
+                  'min-h-10 items-center justify-center rounded-full',
+                  hasLargeText ? 'px-3.5' : 'px-1.5',
                   isSelected && 'bg-foreground',
                 )}
               >

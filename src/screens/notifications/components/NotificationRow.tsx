@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 import { formatAge } from '../../../utils/format';
 import { isolateDirection } from '../../../utils/text';
@@ -35,18 +36,28 @@ export const NotificationRow = memo(function Row({
   onPress,
 }: NotificationRowProps) {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { actorHandle, commentText, createdAt } = notification;
   const badge = BADGES[notification.type];
   const action =
     commentText === null
       ? 'liked your spot.'
       : `commented: ${isolateDirection(createExcerpt(commentText))}`;
+  const message = (
+    <AppText style={hasLargeText ? tw`w-full` : tw`flex-1 min-w-0`}>
+      <AppText weight="semibold">@{actorHandle}</AppText> {action}{' '}
+      <AppText color="foreground-muted">
+        {formatAge(createdAt, 'short').replace(/ /g, '\u00a0')}
+      </AppText>
+    </AppText>
+  );
 
   return (
     <Touchable
       onPress={() => onPress(notification.spotId)}
       style={tw.style(
         'flex-row items-center gap-3 px-5 py-2.5',
+        hasLargeText && 'flex-wrap',
         isHighlighted && 'bg-accent-surface',
       )}
     >
@@ -54,7 +65,10 @@ export const NotificationRow = memo(function Row({
         <View
           role="img"
           aria-label="New"
-          style={tw`absolute left-2 w-1.5 h-1.5 rounded-full bg-accent-foreground`}
+          style={tw.style(
+            'absolute left-2 w-1.5 h-1.5 rounded-full bg-accent-foreground',
+            hasLargeText && 'top-8',
+          )}
         />
       )}
       {/* The ring outlines an avatar of initials, which has the colour of an unread row. */}
@@ -74,16 +88,12 @@ export const NotificationRow = memo(function Row({
           <Icon name={badge.icon} size={11} color={badge.color} />
         </View>
       </View>
-      <AppText style={tw`flex-1 min-w-0`}>
-        <AppText weight="semibold">@{actorHandle}</AppText> {action}{' '}
-        <AppText color="foreground-muted">
-          {formatAge(createdAt, 'short').replace(/ /g, '\u00a0')}
-        </AppText>
-      </AppText>
+      {!hasLargeText && message}
       <Image
         source={{ uri: notification.spotThumbUrl }}
         style={tw`w-12 h-12 rounded-xl bg-surface-secondary`}
       />
+      {hasLargeText && message}
     </Touchable>
   );
 });

@@ -12,7 +12,8 @@ import { SpotCard } from '../../spot/components/SpotCard';
 import { SpotSkeleton } from '../../spot/components/SpotSkeleton';
 import type { ProfileListProps } from './profileList';
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 50 };
+/** Relative to the viewport, because a card with large text can be more than twice its height. */
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 30 };
 
 /** Each mounted card loads its full photo, so few are mounted beyond the screen. */
 const RENDER_WINDOW = { initialNumToRender: 3, windowSize: 5 };

@@ -5,12 +5,14 @@ import type { User } from '../../../api/users';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useFollow } from '../../../hooks/useFollow';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 import { formatCount } from '../../../utils/format';
 import type { RootNavigation } from '../../../utils/routes';
 
 export function ProfileCounts({ user }: { user: User }): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation<RootNavigation>();
   const { followerCount } = useFollow(user);
   const userId = user.id;
@@ -42,7 +44,12 @@ export function ProfileCounts({ user }: { user: User }): ReactElement {
           key={label}
           aria-label={`${formatCount(count)} ${label.toLowerCase()}`}
           onPress={onPress}
-          style={tw`min-w-11 items-center px-1 py-1.5`}
+          style={tw.style(
+            'min-w-11 px-1 py-1.5',
+            hasLargeText
+              ? 'w-full flex-row flex-wrap items-baseline gap-x-2'
+              : 'items-center',
+          )}
         >
           <AppText variant="heading">{formatCount(count)}</AppText>
           <AppText variant="caption" color="foreground-muted">

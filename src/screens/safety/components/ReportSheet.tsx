@@ -74,7 +74,7 @@ export function ReportSheet({
       <>
         <SheetHeader
           title={title}
-          subtitle="They won't know it was you."
+          subtitle={reasonCode ? undefined : "They won't know it was you."}
           onClose={closeSheet}
         />
         {reasonCode ? (

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 
 interface SettingsRowProps extends TouchableProps {
@@ -20,6 +21,7 @@ export function SettingsRow({
   ...touchableProps
 }: SettingsRowProps): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = isDestructive ? 'danger' : 'foreground';
   return (
     <Touchable
@@ -27,7 +29,7 @@ export function SettingsRow({
       style={tw`flex-row items-center gap-3.5 min-h-13.5 px-4 py-2`}
       {...touchableProps}
     >
-      <Icon name={icon} size={22} color={color} />
+      {!hasLargeText && <Icon name={icon} size={22} color={color} />}
       <AppText weight="medium" color={color} style={tw`flex-1`}>
         {label}
       </AppText>

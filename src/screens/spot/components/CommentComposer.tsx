@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { IconButton } from '../../../components/IconButton';
 import { Spinner } from '../../../components/Spinner';
@@ -27,8 +27,13 @@ export function CommentComposer({
   const isNearLimit = countCharacters(draft.text) >= COUNTER_MIN_LENGTH;
 
   return (
-    <View style={tw`gap-2 px-4 pt-2.5 border-t border-border`}>
-      {draft.errorMessage && <FieldMessage text={draft.errorMessage} />}
+    <View style={tw`shrink gap-2 px-4 pt-2.5 border-t border-border`}>
+      {/* With large text and the keyboard open, the message gives way to the field and Send. */}
+      {draft.errorMessage && (
+        <ScrollView style={tw`grow-0`}>
+          <FieldMessage text={draft.errorMessage} />
+        </ScrollView>
+      )}
       <View style={tw`flex-row items-end gap-2`}>
         <View style={tw`flex-1`}>
           <TextField

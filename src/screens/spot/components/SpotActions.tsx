@@ -9,7 +9,7 @@ import { useTheme } from '../../../styles/useTheme';
 import { formatCompactQuantity, formatCount } from '../../../utils/format';
 import { ActionPill } from './ActionPill';
 
-/** In a narrower window or beside longer counts, Share is an icon only, so that the row does not wrap. */
+/** In a narrower window or beside longer counts, Share is an icon and the counts fill the rest of the row. */
 const SHARE_LABEL_MIN_WIDTH = 375;
 const SHARE_LABEL_MAX_COUNT_LENGTH = 6;
 
@@ -23,7 +23,7 @@ export function SpotActions({
   onCommentsPress,
 }: SpotActionsProps): ReactElement {
   const { tw } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { share } = useDevice();
   const showToast = useToast();
   const { likeCount, dislikeCount, viewerReaction, toggleReaction } =
@@ -32,8 +32,9 @@ export function SpotActions({
   const isDisliked = viewerReaction === 'dislike';
   const counts = [likeCount, dislikeCount, spot.commentCount];
   const hasShareLabel =
-    width >= SHARE_LABEL_MIN_WIDTH &&
+    width / fontScale >= SHARE_LABEL_MIN_WIDTH &&
     counts.join('').length <= SHARE_LABEL_MAX_COUNT_LENGTH;
+  const countStyle = !hasShareLabel && tw`grow gap-1 px-1`;
 
   function shareSpot(): void {
     share
@@ -49,6 +50,7 @@ export function SpotActions({
         text={formatCount(likeCount)}
         isActive={isLiked}
         onPress={() => toggleReaction('like')}
+        style={countStyle}
       />
       <ActionPill
         aria-label={`${isDisliked ? 'Remove dislike' : 'Dislike'}, ${formatCompactQuantity(dislikeCount, 'dislike')}`}
@@ -56,12 +58,14 @@ export function SpotActions({
         text={formatCount(dislikeCount)}
         isActive={isDisliked}
         onPress={() => toggleReaction('dislike')}
+        style={countStyle}
       />
       <ActionPill
         aria-label={`Comment, ${formatCompactQuantity(spot.commentCount, 'comment')}`}
         icon="comment-outline"
         text={formatCount(spot.commentCount)}
         onPress={() => onCommentsPress()}
+        style={countStyle}
       />
       <ActionPill
         aria-label="Share"

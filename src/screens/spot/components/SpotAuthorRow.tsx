@@ -38,7 +38,7 @@ export function SpotAuthorRow({
           <AppText weight="semibold" numberOfLines={1}>
             @{spot.authorHandle}
           </AppText>
-          <AppText variant="caption" color="foreground-muted" numberOfLines={2}>
+          <AppText variant="caption" color="foreground-muted">
             {subtitle}
           </AppText>
         </View>

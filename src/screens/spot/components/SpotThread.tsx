@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { FlatList, TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useComments, type Comment } from '../../../api/comments';
 import type { Spot } from '../../../api/spotDetail';
 import { AppText } from '../../../components/AppText';
@@ -26,6 +27,7 @@ export function SpotThread({
   onRemoved,
 }: SpotThreadProps): ReactElement {
   const { tw } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const commentsQuery = useComments(spot.id);
   const listRef = useRef<FlatList<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
@@ -36,6 +38,7 @@ export function SpotThread({
   function scrollToComments(): void {
     listRef.current?.scrollToOffset({
       offset: summaryHeight - ACTION_ROW_HEIGHT,
+      animated: !isMotionReduced,
     });
   }
 
@@ -74,6 +77,7 @@ export function SpotThread({
             No comments yet. Be the first.
           </AppText>
         }
+        style={tw`flex-1`}
         contentContainerStyle={tw`pb-2`}
       />
       <CommentComposer
