@@ -23,5 +23,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  // `StatusBar` keeps its last immediate between tests. Passing a fake one to the real
+  // `clearImmediate` corrupts Node's count of immediates, and the next one never runs.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   testTimeout: 30_000,
 };

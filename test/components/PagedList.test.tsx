@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { FlatList, Platform, ScrollView } from 'react-native';
 import { renderSpotDetail } from '../support/social';
 
+beforeEach(() => jest.useFakeTimers());
+
 test('on Android, rows stay attached outside the viewport, so their modals stay open', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   await renderSpotDetail();

@@ -25,6 +25,8 @@ function findUnreadBadge(count) {
   return screen.findByRole('tab', { name: `Notifications, ${count} unread` });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a notification that arrives twice is counted once', async () => {
   await renderConnectedApp();
 

@@ -69,6 +69,19 @@ test('a rate limit names its cause and the delay', async () => {
   ).toBeVisible();
 });
 
+test('a new code can be requested after the 30-second countdown', async () => {
+  jest.useFakeTimers();
+  const { server } = await renderSignedOut();
+  await submitEmail();
+  await screen.findByText('Resend code in 0:30');
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+
+  await screen.findByText('We sent you a new code.');
+  expect(server.getRequests('POST /auth/code')).toHaveLength(2);
+});
+
 test.each(['123456', '123 456', '123456 is your Hereabouts code', '99123456'])(
   'pasting "%s" submits the code',
   async text => {
@@ -119,17 +132,4 @@ test('a suspended account is told so, with a way to the contact page', async () 
 
   expect(await screen.findByText(/This account is suspended/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Contact us' })).toBeVisible();
-});
-
-test('a new code can be requested after the 30-second countdown', async () => {
-  jest.useFakeTimers();
-  const { server } = await renderSignedOut();
-  await submitEmail();
-  await screen.findByText('Resend code in 0:30');
-
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
-  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
-
-  await screen.findByText('We sent you a new code.');
-  expect(server.getRequests('POST /auth/code')).toHaveLength(2);
 });

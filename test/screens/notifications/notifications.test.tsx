@@ -42,6 +42,8 @@ function createUnaskedDevice() {
   return device;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('only the rows on screen are marked as read', async () => {
   const { server } = await renderNotifications();
 

@@ -42,6 +42,8 @@ function listPlayingUris() {
 
 afterEach(() => jest.restoreAllMocks());
 
+beforeEach(() => jest.useFakeTimers());
+
 test('an empty feed leads to Search', async () => {
   await renderFeed([]);
   await screen.findByText('Follow people to see their spots.');

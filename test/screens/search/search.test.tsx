@@ -24,6 +24,8 @@ function typeSearchText(text) {
   fireEvent.changeText(screen.getByLabelText('Search people'), text);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   ['b', false],
   ['@b', false],

@@ -16,6 +16,8 @@ const VIDEO_SPOT = buildSpot({ mediaType: 'video', durationSec: 12 });
 
 afterEach(() => act(() => focusManager.setFocused(undefined)));
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a spot without a place label shows its coordinates once', async () => {
   await renderSpotDetail({ spot: buildSpot({ placeLabel: null }) });
 
