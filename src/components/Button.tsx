@@ -67,7 +67,11 @@ export function Button({
         )}
       >
         {icon && <Icon name={icon} size={20} color={color} />}
-        <AppText weight="semibold" color={color} style={tw`shrink text-center`}>
+        <AppText
+          weight="semibold"
+          color={color}
+          style={tw`shrink min-w-0 text-center`}
+        >
           {label}
         </AppText>
       </View>

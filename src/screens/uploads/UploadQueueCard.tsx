@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles/useTheme';
 import { usePendingUploads } from '../../uploads/UploadQueueProvider';
@@ -14,6 +15,7 @@ import { summarizeQueue } from './uploadStatus';
 /** Summarises the queue and opens its list. Takes no space while the queue is empty. */
 export function UploadQueueCard(): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const summary = summarizeQueue(usePendingUploads(), useIsOnline());
   const [isListOpen, setIsListOpen] = useState(false);
 
@@ -25,8 +27,8 @@ export function UploadQueueCard(): ReactElement {
           onPress={() => setIsListOpen(true)}
           style={tw`self-stretch flex-row items-center gap-3 p-2.5 rounded-media map-control`}
         >
-          <UploadThumbnail upload={summary.upload} />
-          <View style={tw`flex-1`}>
+          {!hasLargeText && <UploadThumbnail upload={summary.upload} />}
+          <View style={tw.style('flex-1', hasLargeText && 'pl-1.5')}>
             <AppText weight="semibold">{summary.title}</AppText>
             {summary.description === null ? (
               <UploadProgressBar upload={summary.upload} />

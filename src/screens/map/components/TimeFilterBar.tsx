@@ -52,7 +52,7 @@ export function TimeFilterBar({
               <View
                 style={tw.style(
                   'min-h-10 items-center justify-center rounded-full',
-                  hasLargeText ? 'px-3.5' : 'px-1.5',
+                  hasLargeText ? 'px-2.5' : 'px-1.5',
                   isSelected && 'bg-foreground',
                 )}
               >
