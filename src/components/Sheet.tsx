@@ -15,7 +15,8 @@ import { MOTION_DURATION_MS } from '../styles/theme';
 import { useTheme } from '../styles/useTheme';
 import { ToastHost } from './Toast';
 
-const HANDLE_HEIGHT = 24;
+/** Includes the top border that the sheet has in the dark scheme. */
+const HANDLE_HEIGHT = 25;
 
 export interface SheetHandle {
   /** `afterClose` runs when the native modal is gone, so it may navigate or open another. */

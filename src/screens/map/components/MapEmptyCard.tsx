@@ -43,22 +43,23 @@ export function MapEmptyCard({
   }
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={tw`grow-0 max-w-full rounded-media map-control`}
-      contentContainerStyle={tw`items-center gap-3 px-6 py-5`}
-    >
-      {!hasLargeText && (
-        <View
-          style={tw`w-11 h-11 items-center justify-center rounded-full bg-accent-surface`}
-        >
-          <Icon name="map-marker-off-outline" color="accent-foreground" />
-        </View>
-      )}
-      <AppText weight="semibold" style={tw`text-center`}>
-        {MESSAGE}
-      </AppText>
-      <Button variant="secondary" size="pill" {...chooseAction()} />
-    </ScrollView>
+    <View style={tw`shrink max-w-full rounded-media map-control`}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={tw`items-center gap-3 px-6 py-5`}
+      >
+        {!hasLargeText && (
+          <View
+            style={tw`w-11 h-11 items-center justify-center rounded-full bg-accent-surface`}
+          >
+            <Icon name="map-marker-off-outline" color="accent-foreground" />
+          </View>
+        )}
+        <AppText weight="semibold" style={tw`text-center`}>
+          {MESSAGE}
+        </AppText>
+        <Button variant="secondary" size="pill" {...chooseAction()} />
+      </ScrollView>
+    </View>
   );
 }
