@@ -17,6 +17,8 @@ function createDeviceLaunchedBy(url) {
   return device;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('an app link opens the spot in the running app', async () => {
   const { device } = await renderApp({ routes });
 

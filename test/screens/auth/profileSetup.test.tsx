@@ -30,6 +30,8 @@ function submitProfile({ bio = '', acceptsTerms = true } = {}) {
   fireEvent.press(screen.getByRole('button', { name: 'Open the map' }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the handle is checked while it is typed', async () => {
   await renderSetup();
 
