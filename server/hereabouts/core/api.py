@@ -108,19 +108,31 @@ api_description = SpecTree(
 )
 
 
+class UnvalidatedResponse(Response):
+    """Describes its schemas in OpenAPI, but gives spectree none to validate a body against."""
+
+    def find_model(self, code: int) -> None:
+        return None
+
+
 def api_endpoint(
-    responses: Mapping[int, type[Schema] | None], *, access: Access = Access.MEMBER
+    responses: Mapping[int, type[Schema] | None],
+    *,
+    access: Access = Access.MEMBER,
+    is_response_validated: bool = True,
 ) -> Callable[[Callable[..., object]], RouteCallable]:
     """Validate the view's `json`, `query` or `form` parameter, and describe it in OpenAPI.
 
-    `responses` maps each success status to its schema.
+    `responses` maps each success status to its schema. A view that returns finished JSON text can
+    turn off `is_response_validated`, so that the text is not parsed again.
     """
     schemas = dict.fromkeys(ERROR_STATUSES, ErrorSchema) | dict(responses)
+    response_type = Response if is_response_validated else UnvalidatedResponse
 
     def decorate_view(view: Callable[..., object]) -> RouteCallable:
         has_json_body = "json" in view.__annotations__
         validated_view = api_description.validate(
-            resp=Response(**{f"HTTP_{status}": schemas[status] for status in sorted(schemas)}),
+            resp=response_type(**{f"HTTP_{status}": schemas[status] for status in sorted(schemas)}),
             security=None if access is Access.PUBLIC else {"token": []},
             operation_id=view.__name__,
         )(pass_delete_body(view) if has_json_body else view)

@@ -9,7 +9,7 @@ blueprint = Blueprint("map", __name__)
 
 
 @blueprint.get("/spots")
-@api_endpoint({200: PinListSchema})
+@api_endpoint({200: PinListSchema}, is_response_validated=False)
 def list_pins(query: PinQuery) -> Response:
     """Return the newest 500 live spots in the cells, the box and the time range."""
     return Response(fetch_pin_list_json(get_viewer().id, query), mimetype="application/json")

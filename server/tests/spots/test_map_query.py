@@ -3,7 +3,7 @@ from sqlalchemy import text
 
 from hereabouts.core.database import db
 from hereabouts.spots.map_queries import fetch_pin_list_json
-from hereabouts.spots.map_schemas import PinQuery
+from hereabouts.spots.map_schemas import PinListSchema, PinQuery
 from tests.support.pins import ALL_CELLS, build_spot_row, get_pin_ids, get_pins
 
 
@@ -33,6 +33,17 @@ def test_pin_describes_the_spot(ana, ben, post_spot):
         ],
         "isCapped": False,
     }
+
+
+def test_body_built_by_postgresql_matches_the_declared_schema(ana, post_spot):
+    post_spot(ana)
+
+    body = get_pins(ana)
+
+    assert (
+        PinListSchema.model_validate(body).model_dump()["items"][0].keys()
+        == body["items"][0].keys()
+    )
 
 
 def test_empty_view_has_no_pins(ana):
