@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import {
   DEVICE_SETTINGS_KEY,
   SECURE_STORAGE_KEY_PREFIX,
+  STORAGE_KEY_PREFIX,
   type DeviceSettings,
 } from '../../dev/deviceSettings';
 import type { DeviceLog, MapState } from '../../dev/phoneApi';
@@ -53,6 +54,10 @@ export class Phone {
       });
     }
     await this.restart(link);
+  }
+
+  writeStorageItem(key: string, value: string): Promise<void> {
+    return this.openStorage(STORAGE_KEY_PREFIX).setItem(key, value);
   }
 
   private openStorage(keyPrefix: string): KeyValueStorage {

@@ -48,6 +48,7 @@ export function Feed(listProps: ProfileListProps): ReactElement {
       skeleton={<SpotSkeleton />}
       empty={
         <EmptyState
+          isBelowTallHeader
           icon="account-multiple-outline"
           title="Follow people to see their spots."
           action={{

@@ -54,6 +54,7 @@ export function UserSpotGrid({
       empty={
         isViewer ? (
           <EmptyState
+            isBelowTallHeader
             icon="camera-outline"
             title="Your spots will show here."
             action={{
