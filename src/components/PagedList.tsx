@@ -37,7 +37,9 @@ function NextPageFooter({
     return null;
   }
   return (
-    <View style={tw`items-center justify-center gap-2 min-h-16 py-3`}>
+    <View
+      style={tw`flex-row flex-wrap items-center justify-center gap-3 min-h-17 py-3`}
+    >
       {query.isFetchNextPageError && !query.isFetching ? (
         <>
           <AppText color="foreground-muted">Couldn't load more.</AppText>
