@@ -33,7 +33,7 @@ function prepareDatabase(): void {
   });
   if (status !== 0) {
     exitWithMessage(
-      'The database could not be prepared. DATABASE_URL must name a PostgreSQL role that may create databases.',
+      'The database could not be prepared; the cause is above. The role in DATABASE_URL must be able to create databases.',
     );
   }
 }
