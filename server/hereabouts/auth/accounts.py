@@ -7,7 +7,7 @@ from sqlalchemy import select
 from hereabouts.auth.models import Account, Suspension
 from hereabouts.auth.sign_ins import UnauthorizedError
 from hereabouts.core.database import db
-from hereabouts.core.hashing import compute_keyed_hash
+from hereabouts.core.hashing import compute_email_hash
 
 
 def lock_account(account_id: UUID) -> Account | None:
@@ -33,5 +33,5 @@ def find_suspension(account: Account) -> Suspension | None:
 
 
 def find_address_suspension(email: str) -> Suspension | None:
-    email_hash = compute_keyed_hash("email", email)
+    email_hash = compute_email_hash(email)
     return db.session.scalar(select(Suspension).filter_by(email_hash=email_hash))

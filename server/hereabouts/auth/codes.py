@@ -12,7 +12,7 @@ from hereabouts.auth.models import EmailCode
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import commit_transaction, db
 from hereabouts.core.errors import ApiError
-from hereabouts.core.hashing import compute_keyed_hash
+from hereabouts.core.hashing import compute_email_hash, compute_keyed_hash
 from hereabouts.core.mail import send_mail
 from hereabouts.core.rate_limits import RateLimit
 
@@ -28,7 +28,7 @@ class CodePurpose(StrEnum):
 
 
 def send_code(email: str, purpose: CodePurpose, ip_address: str | None) -> None:
-    email_hash = compute_keyed_hash("email", email)
+    email_hash = compute_email_hash(email)
     RateLimit("codes_per_ip", compute_keyed_hash("ip", str(ip_address))).consume()
 
     code = f"{secrets.randbelow(1_000_000):06d}"
@@ -58,7 +58,7 @@ def send_code(email: str, purpose: CodePurpose, ip_address: str | None) -> None:
 
 def redeem_code(email: str, code: str, purpose: CodePurpose) -> None:
     """Use up the address's code, or raise 422 if `code` is not valid."""
-    email_hash = compute_keyed_hash("email", email)
+    email_hash = compute_email_hash(email)
     stored_code = db.session.get(EmailCode, email_hash, with_for_update=True)
     wrong_code_limit = RateLimit("wrong_codes", email_hash)
     wrong_code_limit.check()
@@ -86,7 +86,7 @@ def discard_code(email: str) -> None:
     """Skip a locked code, because its holder may be waiting for the caller's account lock."""
     unlocked_code = (
         select(EmailCode.email_hash)
-        .filter_by(email_hash=compute_keyed_hash("email", email))
+        .filter_by(email_hash=compute_email_hash(email))
         .with_for_update(skip_locked=True)
     )
     db.session.execute(delete(EmailCode).where(EmailCode.email_hash.in_(unlocked_code)))

@@ -44,7 +44,8 @@ def allow_public_access(view: View) -> View:
     return view
 
 
-def validate_path_parameters(schema: type[Parameters], **values: str) -> Parameters:
+def validate_parameters(schema: type[Parameters], values: object) -> Parameters:
+    """Raise 422 if `values` do not match `schema`. It is for input that spectree does not read."""
     try:
         return schema.model_validate(values)
     except ValidationError as error:
@@ -82,10 +83,7 @@ def pass_delete_body(view: Callable[..., object]) -> Callable[..., object]:
     @wraps(view)
     def call_view(**parameters: object) -> object:
         if request.method == "DELETE":
-            try:
-                parameters["json"] = view.__annotations__["json"].model_validate(request.json)
-            except ValidationError as error:
-                raise convert_validation_error(error) from None
+            parameters["json"] = validate_parameters(view.__annotations__["json"], request.json)
         return view(**parameters)
 
     return call_view

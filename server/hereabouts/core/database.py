@@ -13,7 +13,18 @@ from typing import Any, ClassVar
 from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 from hereabouts.core.circuit_breaker import DependencyError
@@ -47,6 +58,15 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def build_engine_url(settings: Settings) -> URL:
     return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def build_lock_key(name: str) -> ColumnElement[int]:
+    return func.hashtextextended(name, 0)
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Wait for the lock `name` and hold it until the transaction ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(build_lock_key(name))))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -2,7 +2,7 @@
 
 import logging
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, make_response
 from psycopg.errors import ReadOnlySqlTransaction
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
@@ -35,6 +35,10 @@ class ApiError(Exception):
         self.message = message
         self.fields = fields
         self.retry_after_sec = retry_after_sec
+
+    @property
+    def headers(self) -> dict[str, str]:
+        return {} if self.retry_after_sec is None else {"Retry-After": str(self.retry_after_sec)}
 
 
 class NotFoundError(ApiError):
@@ -79,11 +83,7 @@ def convert_exception(error: BaseException) -> ApiError:
 def build_error_response(exception: Exception) -> Response:
     error = convert_exception(exception)
     body = ErrorSchema(code=error.code, message=error.message, fields=error.fields)
-    response = jsonify(body.model_dump(exclude_none=True))
-    response.status_code = error.status
-    if error.retry_after_sec is not None:
-        response.headers["Retry-After"] = str(error.retry_after_sec)
-    return response
+    return make_response(body.model_dump(exclude_none=True), error.status, error.headers)
 
 
 def configure_error_handling(app: Flask) -> None:

@@ -16,7 +16,7 @@ from sqlalchemy import delete, func, select
 from structlog.contextvars import bind_contextvars
 
 from hereabouts.core.context import get_current_time
-from hereabouts.core.database import commit_transaction, db, run_after_commit
+from hereabouts.core.database import build_lock_key, commit_transaction, db, run_after_commit
 from hereabouts.core.models import PendingJob
 from hereabouts.core.queues import (
     QUEUE_TIMEOUTS_SEC,
@@ -68,7 +68,7 @@ def run_job(job_id: UUID) -> None:
     """Run the job unless it has succeeded or another worker is running it."""
     # The lock has its own connection because a task may commit. It ends when the worker dies.
     with db.engine.begin() as lock_connection:
-        lock_key = func.hashtextextended(f"job:{job_id}", 0)
+        lock_key = build_lock_key(f"job:{job_id}")
         if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
             return
         job = db.session.get(PendingJob, job_id)

@@ -6,10 +6,10 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from hereabouts.core.context import get_integrations
-from hereabouts.core.database import db
+from hereabouts.core.database import acquire_advisory_lock, db
 from hereabouts.core.jobs import enqueue_job
 from hereabouts.media.ffmpeg_commands import FfmpegError, run_ffmpeg
 from hereabouts.media.files import save_files
@@ -25,7 +25,7 @@ TRANSCODE_TIMEOUT_SEC = 180
 def transcode_video(media_id: UUID) -> None:
     """Make the media `ready` or `failed`. A storage error propagates, and the job runs again."""
     # A duplicate of the job waits here. A row lock would also block POST /spots and deletion.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(media_id), 0))))
+    acquire_advisory_lock(f"media:{media_id}")
     waiting_media = select(Media).filter_by(id=media_id, status=MediaStatus.TRANSCODING)
     if db.session.scalar(waiting_media) is None:
         return

@@ -16,7 +16,7 @@ from hereabouts.comments.models import Comment
 from hereabouts.core.context import get_current_time
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError, NotFoundError
-from hereabouts.core.hashing import compute_keyed_hash
+from hereabouts.core.hashing import compute_email_hash
 from hereabouts.moderation.models import (
     ActionType,
     ModerationAction,
@@ -82,7 +82,7 @@ def suspend_user(user_id: UUID, audit: AuditDetails) -> None:
     if account is None or account.is_deleted or db.session.get(User, user_id) is None:
         raise NotFoundError("user", user_id)
     if find_suspension(account) is None:
-        email_hash = compute_keyed_hash("email", account.email) if account.email else None
+        email_hash = compute_email_hash(account.email) if account.email else None
         db.session.add(
             Suspension(account_id=user_id, email_hash=email_hash, created_at=get_current_time())
         )

@@ -5,9 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from hereabouts.comments.models import Comment
-from hereabouts.core.context import build_public_url
 from hereabouts.core.database import db
 from hereabouts.moderation.models import ModerationAction, Report, SubjectType
+from hereabouts.spots.models import build_share_url
 from hereabouts.users.models import User
 
 
@@ -66,9 +66,9 @@ def build_subject_fields(report: Report) -> dict[str, object]:
         user = db.session.get_one(User, report.subject_id)
         return {"Bio": user.bio, "Photo": user.photo_url}
     if report.subject_type is SubjectType.SPOT:
-        return {"Link": build_public_url(f"/s/{report.subject_id}")}
+        return {"Link": build_share_url(report.subject_id)}
     comment = db.session.get(Comment, report.subject_id)
-    return {"Link": build_public_url(f"/s/{comment.spot_id}")} if comment else {}
+    return {"Link": build_share_url(comment.spot_id)} if comment else {}
 
 
 def format_report_details(row: Any) -> str:

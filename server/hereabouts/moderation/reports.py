@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from hereabouts.comments.models import Comment
-from hereabouts.core.context import build_public_url, get_current_time, get_settings
+from hereabouts.core.context import get_current_time, get_settings
 from hereabouts.core.database import db
 from hereabouts.core.errors import ApiError, NotFoundError
 from hereabouts.core.jobs import enqueue_job
@@ -13,7 +13,7 @@ from hereabouts.core.mail import send_mail
 from hereabouts.core.rate_limits import consume_rate_limit
 from hereabouts.moderation.models import Report, ReportOutcome, SubjectType
 from hereabouts.moderation.schemas import ReportRequest
-from hereabouts.spots.models import Spot, SpotStatus
+from hereabouts.spots.models import Spot, SpotStatus, build_share_url
 from hereabouts.users.locks import lock_user_pair
 from hereabouts.users.models import User
 
@@ -64,7 +64,7 @@ def announce_report(report_id: UUID) -> None:
         f"Reason: {report.reason_code}",
     ]
     if report.subject_type is SubjectType.SPOT and report.subject_id is not None:
-        lines.append(f"Link: {build_public_url(f'/s/{report.subject_id}')}")
+        lines.append(f"Link: {build_share_url(report.subject_id)}")
     command = f"flask --app hereabouts.wsgi moderation show-report {report.id}"
     lines += ["", f"To read it, run: {command}", ""]
     subject = f"New {report.subject_type} report: {report.reason_code}"

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from hereabouts.core.context import build_public_url
 from hereabouts.core.database import Base
 from hereabouts.media.models import Media, MediaType
 from hereabouts.users.models import User
@@ -12,6 +13,10 @@ from hereabouts.users.models import User
 MAX_CELL_PRECISION = 6
 # A prepared statement can use a partial index only if it repeats this condition as a literal.
 IS_LIVE_SQL = "status = 'live'"
+
+
+def build_share_url(spot_id: UUID) -> str:
+    return build_public_url(f"/s/{spot_id}")
 
 
 def build_cell_sql(precision: int) -> str:

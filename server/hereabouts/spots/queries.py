@@ -16,13 +16,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import joinedload
 
-from hereabouts.core.context import build_public_url
 from hereabouts.core.database import db
 from hereabouts.core.errors import NotFoundError
 from hereabouts.moderation.models import SubjectType, exclude_reported_subjects
 from hereabouts.reactions.models import Reaction, ReactionValue
 from hereabouts.relationships.models import exclude_blocked_users
-from hereabouts.spots.models import Spot, SpotStatus
+from hereabouts.spots.models import Spot, SpotStatus, build_share_url
 from hereabouts.spots.schemas import SpotSchema
 
 
@@ -73,7 +72,7 @@ def build_spot_schema(spot: Spot, viewer_reaction: ReactionValue | None) -> Spot
         comment_count=spot.comment_count,
         viewer_reaction=viewer_reaction,
         status=spot.status,
-        share_url=build_public_url(f"/s/{spot.id}"),
+        share_url=build_share_url(spot.id),
         captured_at=spot.captured_at,
         created_at=spot.created_at,
     )

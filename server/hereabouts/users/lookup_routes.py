@@ -5,8 +5,7 @@ from flask import Blueprint
 from hereabouts.auth.guard import get_viewer
 from hereabouts.core.api import api_endpoint
 from hereabouts.users import queries, search
-from hereabouts.users.schemas import UserPage, UserSchema
-from hereabouts.users.search import UserSearchQuery
+from hereabouts.users.schemas import UserPage, UserSchema, UserSearchQuery
 
 blueprint = Blueprint("user_lookup", __name__)
 

@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from hereabouts.auth.guard import get_viewer
-from hereabouts.core.api import Access, api_endpoint, validate_path_parameters
+from hereabouts.core.api import Access, api_endpoint, validate_parameters
 from hereabouts.users import handles, service
 from hereabouts.users.schemas import (
     HandleAvailabilitySchema,
@@ -18,7 +18,7 @@ blueprint = Blueprint("users", __name__)
 @api_endpoint({200: HandleAvailabilitySchema}, access=Access.SIGNED_IN)
 def check_handle(handle: str) -> HandleAvailabilitySchema:
     """Tell whether the viewer can take a handle."""
-    parameters = validate_path_parameters(HandleRequest, handle=handle)
+    parameters = validate_parameters(HandleRequest, {"handle": handle})
     is_available = handles.is_handle_available(parameters.handle, get_viewer().id)
     return HandleAvailabilitySchema(is_available=is_available)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, StringConstraints
 
-from hereabouts.core.pagination import Page
+from hereabouts.core.pagination import Page, PageQuery
 from hereabouts.core.schemas import Schema, StorableText, constrain_text
 from hereabouts.core.text import VisibleText, collapse_whitespace
 from hereabouts.users.models import HANDLE_PATTERN
@@ -43,6 +43,12 @@ class ProfileUpdateRequest(Schema):
 
 class HandleRequest(Schema):
     handle: Handle
+
+
+class UserSearchQuery(PageQuery):
+    """A `q` shorter than 2 characters, not counting a leading `@`, matches nobody."""
+
+    q: Annotated[str, constrain_text(0, 100), StorableText]
 
 
 class HandleAvailabilitySchema(Schema):

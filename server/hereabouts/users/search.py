@@ -12,8 +12,8 @@ from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Select, false, func, literal, select, tuple_, union_all
 
 from hereabouts.core.database import db
-from hereabouts.core.pagination import PAGE_SIZE, PageQuery, decode_cursor, split_page
-from hereabouts.core.schemas import StorableText, constrain_text
+from hereabouts.core.pagination import PAGE_SIZE, decode_cursor, split_page
+from hereabouts.core.schemas import StorableText
 from hereabouts.core.text import simplify_characters
 from hereabouts.users.models import User, fold_search_text
 from hereabouts.users.queries import build_user_page, match_visible_users, select_user_details
@@ -32,12 +32,6 @@ MATCH_COLUMNS = {MatchGroup.HANDLE: User.handle, MatchGroup.NAME: User.name_lowe
 
 SortKey = tuple[MatchGroup, Annotated[str, StorableText], UUID]
 SEARCH_SORT_KEY: TypeAdapter[SortKey] = TypeAdapter(SortKey)
-
-
-class UserSearchQuery(PageQuery):
-    """A `q` shorter than 2 characters, not counting a leading `@`, matches nobody."""
-
-    q: Annotated[str, constrain_text(0, 100), StorableText]
 
 
 def match_prefix(group: MatchGroup, prefix: str) -> ColumnElement[bool]:

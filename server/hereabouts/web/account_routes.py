@@ -7,13 +7,12 @@ from uuid import UUID
 
 from flask import Response, make_response, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
-from pydantic import ValidationError
 
 from hereabouts.account_data import deletion, exports
 from hereabouts.auth.codes import CODE_LIFETIME_MINUTES, CodePurpose, send_code
 from hereabouts.auth.schemas import CodeRequest, CodeVerificationRequest
-from hereabouts.core.api import allow_public_access
-from hereabouts.core.errors import ApiError, convert_validation_error
+from hereabouts.core.api import allow_public_access, validate_parameters
+from hereabouts.core.errors import ApiError
 from hereabouts.web.pages import create_page_blueprint
 
 blueprint = create_page_blueprint("account_pages", __name__)
@@ -26,10 +25,7 @@ def render_form(template_name: str, error: ApiError | None = None) -> Response:
         error=error,
         code_lifetime_minutes=CODE_LIFETIME_MINUTES,
     )
-    response = make_response(page, error.status if error else 200)
-    if error and error.retry_after_sec is not None:
-        response.headers["Retry-After"] = str(error.retry_after_sec)
-    return response
+    return make_response(page, error.status, error.headers) if error else make_response(page)
 
 
 @blueprint.get("/delete-account", strict_slashes=False)
@@ -50,10 +46,8 @@ def redirect_to_deletion_page() -> ResponseReturnValue:
 def send_deletion_code() -> Response:
     """Every address gets a code, so the page does not reveal whether it has an account."""
     try:
-        form = CodeRequest.model_validate(request.form.to_dict())
+        form = validate_parameters(CodeRequest, request.form.to_dict())
         send_code(form.email, CodePurpose.DELETE_ACCOUNT, request.remote_addr)
-    except ValidationError as error:
-        return render_form("deletion/email.html", convert_validation_error(error))
     except ApiError as error:
         return render_form("deletion/email.html", error)
     return render_form("deletion/code.html")
@@ -63,10 +57,8 @@ def send_deletion_code() -> Response:
 @allow_public_access
 def confirm_deletion() -> Response | str:
     try:
-        form = CodeVerificationRequest.model_validate(request.form.to_dict())
+        form = validate_parameters(CodeVerificationRequest, request.form.to_dict())
         is_deleted = deletion.delete_account_with_code(form.email, form.code)
-    except ValidationError as error:
-        return render_form("deletion/code.html", convert_validation_error(error))
     except ApiError as error:
         return render_form("deletion/code.html", error)
     return render_template("deletion/result.html", email=form.email, is_deleted=is_deleted)

@@ -27,10 +27,7 @@ def add_security_headers(response: Response) -> Response:
 
 def render_error_page(exception: Exception) -> Response:
     error = convert_exception(exception)
-    response = make_response(render_template("error.html", error=error), error.status)
-    if error.retry_after_sec is not None:
-        response.headers["Retry-After"] = str(error.retry_after_sec)
-    return response
+    return make_response(render_template("error.html", error=error), error.status, error.headers)
 
 
 def create_page_blueprint(name: str, import_name: str) -> Blueprint:

@@ -4,7 +4,8 @@ from uuid import UUID
 from flask import Response, jsonify, render_template, request, send_from_directory
 
 from hereabouts.core.api import allow_public_access
-from hereabouts.core.context import build_public_url, get_settings
+from hereabouts.core.context import get_settings
+from hereabouts.spots.models import build_share_url
 from hereabouts.web import associations, spot_page
 from hereabouts.web.pages import create_page_blueprint
 from hereabouts.web.snapshot.service import get_snapshot
@@ -41,7 +42,7 @@ def show_spot_page(link_id: str) -> str:
         "spot.html",
         spot=spot,
         text=spot_page.build_page_text(spot),
-        share_url=build_public_url(f"/s/{spot.id}"),
+        share_url=build_share_url(spot.id),
     )
 
 

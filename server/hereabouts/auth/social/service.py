@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 
 from hereabouts.auth.accounts import lock_account
 from hereabouts.auth.models import Account, SocialIdentity, SocialProvider
@@ -8,7 +8,7 @@ from hereabouts.auth.schemas import SignInSchema, SocialSignInRequest
 from hereabouts.auth.service import get_or_create_account_id, start_sign_in
 from hereabouts.auth.social.refresh_tokens import fetch_encrypted_refresh_token
 from hereabouts.core.context import get_current_time, get_integrations
-from hereabouts.core.database import db
+from hereabouts.core.database import acquire_advisory_lock, db
 from hereabouts.core.errors import ApiError
 from hereabouts.core.integrations import SocialClaims
 from hereabouts.core.jobs import enqueue_job
@@ -30,8 +30,7 @@ def sign_in_with_provider(request: SocialSignInRequest) -> SignInSchema:
 
 def find_identity(provider: SocialProvider, claims: SocialClaims) -> SocialIdentity | None:
     # An identity has no row to lock before its first sign-in.
-    lock_key = func.hashtextextended(f"{provider}:{claims.subject}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(f"{provider}:{claims.subject}")
     identity = db.session.get(SocialIdentity, (provider, claims.subject))
     if identity is None:
         return None
