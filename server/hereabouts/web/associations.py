@@ -4,14 +4,15 @@ from werkzeug.exceptions import NotFound
 
 from hereabouts.core.context import get_settings
 
-APPLICATION_ID = "app.hereabouts"
+ANDROID_APPLICATION_ID = "app.hereabouts"
 
 
 def build_apple_association() -> dict[str, object]:
-    team_id = get_settings().apple_team_id
-    if team_id is None:
+    settings = get_settings()
+    if settings.apple_team_id is None:
         raise NotFound("APPLE_TEAM_ID is not set")
-    details = {"appIDs": [f"{team_id}.{APPLICATION_ID}"], "components": [{"/": "/s/*"}]}
+    app_id = f"{settings.apple_team_id}.{settings.apple_client_id}"
+    details = {"appIDs": [app_id], "components": [{"/": "/s/*"}]}
     return {"applinks": {"details": [details]}}
 
 
@@ -22,7 +23,7 @@ def build_android_association() -> list[dict[str, object]]:
         raise NotFound("ANDROID_CERTIFICATE_FINGERPRINTS is not set")
     target = {
         "namespace": "android_app",
-        "package_name": APPLICATION_ID,
+        "package_name": ANDROID_APPLICATION_ID,
         "sha256_cert_fingerprints": fingerprints.upper().replace(",", " ").split(),
     }
     return [{"relation": ["delegate_permission/common.handle_all_urls"], "target": target}]

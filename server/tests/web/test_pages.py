@@ -74,6 +74,15 @@ def test_apple_association_claims_the_share_links(client, settings, monkeypatch)
     ]
 
 
+def test_apple_association_names_the_configured_bundle_id(client, settings, monkeypatch):
+    monkeypatch.setattr(settings, "apple_team_id", "ABCDE12345")
+    monkeypatch.setattr(settings, "apple_client_id", "example.staging")
+
+    [details] = client.get(APPLE_PATH).json["applinks"]["details"]
+
+    assert details["appIDs"] == ["ABCDE12345.example.staging"]
+
+
 def test_android_association_lists_each_fingerprint(client, settings, monkeypatch):
     configured = DevelopmentSettings(
         android_certificate_fingerprints=", ".join(FINGERPRINTS).lower()
