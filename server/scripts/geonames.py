@@ -67,23 +67,23 @@ def read_places(packages_directory: Path) -> list[SourcePlace]:
         places_by_name.setdefault(place.name, []).append(place)
 
     for recent in read_recent_places(packages_directory):
-        namesakes = [
+        same_name_places = [
             place
             for place in places_by_name.get(recent.name, [])
             if place.country_code == recent.country_code
             and measure_distance_degrees(place, recent) < DUPLICATE_DISTANCE_DEGREES
         ]
-        known = min(
-            namesakes,
+        duplicate = min(
+            same_name_places,
             key=lambda place: measure_distance_degrees(place, recent),
             default=places_by_coordinate.get((recent.lat, recent.lng)),
         )
-        if known is None:
+        if duplicate is None:
             places.append(recent)
             continue
-        known.name, known.lat, known.lng = recent.name, recent.lat, recent.lng
-        if known.admin_codes[:2] != recent.admin_codes:
-            known.admin_codes = recent.admin_codes
+        duplicate.name, duplicate.lat, duplicate.lng = recent.name, recent.lat, recent.lng
+        if duplicate.admin_codes[:2] != recent.admin_codes:
+            duplicate.admin_codes = recent.admin_codes
     return [place for place in places if place.feature_code not in HISTORICAL_FEATURE_CODES]
 
 

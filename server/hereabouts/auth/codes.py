@@ -57,7 +57,7 @@ def send_code(email: str, purpose: CodePurpose, ip_address: str | None) -> None:
 
 
 def redeem_code(email: str, code: str, purpose: CodePurpose) -> None:
-    """Use up the address's code, or raise 422 if `code` is not valid."""
+    """Consume the address's code, or raise 422 if `code` is not valid."""
     email_hash = compute_email_hash(email)
     stored_code = db.session.get(EmailCode, email_hash, with_for_update=True)
     wrong_code_limit = RateLimit("wrong_codes", email_hash)

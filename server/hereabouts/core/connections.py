@@ -9,13 +9,13 @@ from psycopg.pq import TransactionStatus
 
 CONNECTION_ARGUMENTS = {
     "connect_timeout": 2,
-    # These three end the wait for a server whose machine has vanished.
+    # These three end the wait for a server whose host is unreachable.
     "keepalives_idle": 5,
     "keepalives_interval": 1,
     "tcp_user_timeout": 8000,
 }
 # JIT compilation takes longer than any query here. With keepalive, the server releases the locks
-# of a client whose machine has vanished.
+# of a client whose host is unreachable.
 SESSION_OPTIONS = (
     "-c timezone=UTC -c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5"
 )

@@ -66,7 +66,7 @@ def publish_job(job: PendingJob) -> None:
 
 def run_job(job_id: UUID) -> None:
     """Run the job unless it has succeeded or another worker is running it."""
-    # The lock has its own connection because a task may commit. It ends when the worker dies.
+    # The lock has its own connection because a task may commit. A killed worker releases it.
     with db.engine.begin() as lock_connection:
         lock_key = build_lock_key(f"job:{job_id}")
         if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):

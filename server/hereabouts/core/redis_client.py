@@ -30,7 +30,7 @@ def configure_redis(app: Flask, settings: Settings) -> None:
         str(settings.redis_url),
         socket_timeout=REDIS_TIMEOUT_SEC,
         socket_connect_timeout=REDIS_TIMEOUT_SEC,
-        # A subscription has no read timeout, so only keepalive detects a vanished server.
+        # A subscription has no read timeout, so only keepalive detects an unreachable host.
         socket_keepalive=True,
     )
     app.extensions["redis_breaker"] = CircuitBreaker(

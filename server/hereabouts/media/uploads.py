@@ -24,7 +24,7 @@ def accept_upload(uploader_id: UUID, source: IO[bytes]) -> Media:
     """Process and store `source`.
 
     Unlike other services, this one commits: the row must be durable before the first file is
-    stored, so that a purge finds the files even if the process dies.
+    stored, so that a purge finds the files even if the process is killed.
     """
     with TemporaryDirectory(prefix="hereabouts-") as directory_name:
         input_path = Path(directory_name, MediaFile.ORIGINAL)

@@ -19,7 +19,7 @@ def delete_own_spot(viewer_id: UUID, spot_id: UUID) -> None:
 
 
 def cancel_spot_creation(author_id: UUID, idempotency_key: UUID) -> None:
-    """Delete the key's spot, or retire the key so that a delayed request creates none."""
+    """Delete the key's spot, or mark the key as removed so that a late request creates none."""
     key = {"author_id": author_id, "idempotency_key": idempotency_key}
     spot_id_query = select(Spot.id).filter_by(**key)
     # An existing spot is locked before its author. Otherwise, wait for a creation in progress.
