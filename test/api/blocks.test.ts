@@ -3,13 +3,14 @@ import { removeUserFromCache } from '../../src/api/blocks';
 import { listItems } from '../../src/api/cacheUpdates';
 import { removeReportedComment } from '../../src/api/reports';
 import {
+  buildComment,
+  buildNotification,
   buildSpot,
   buildUser,
   OTHER_USER_ID,
   OWN_USER_ID,
   SPOT_ID,
 } from '../support/builders';
-import { buildComment, buildNotification } from '../support/social';
 
 let queryClient;
 

@@ -9,7 +9,8 @@ import {
 } from '../../src/api/pins';
 import { WORLD_BOUNDS } from '../../src/utils/bounds';
 import { installFakeServer } from '../fakes/server';
-import { advanceTime, buildPin, buildPinReply } from '../support/map';
+import { advanceTime } from '../support/interactions';
+import { buildPin, buildPinReply } from '../support/map';
 
 jest.useFakeTimers();
 

@@ -5,6 +5,8 @@ import { createFakeDevice } from '../fakes/device';
 import { buildErrorReply, NETWORK_FAILURE } from '../fakes/server';
 import { renderApp } from '../support/renderApp';
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a stored session opens the map without a network', async () => {
   const device = createFakeDevice();
   device.network.setOnline(false);

@@ -1,14 +1,26 @@
+import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { apiClient } from '../../src/api/client';
 import { buildOwnUser } from '../support/builders';
-
-const EMPTY_PAGE = { items: [], nextCursor: null };
 
 export const NETWORK_FAILURE = { errorCode: 'ERR_NETWORK' };
 export const TIMEOUT = { errorCode: 'ETIMEDOUT' };
 
 export function buildErrorReply(status, code, fields = undefined) {
   return { status, data: { code, message: code, fields } };
+}
+
+export function buildPageReply(items, fields = {}) {
+  return { data: { items, nextCursor: null, ...fields } };
+}
+
+/** A route handler whose replies the test sends, oldest request first. */
+export function createDeferredRoute() {
+  const resolvers = [];
+  return {
+    handler: () => new Promise(resolve => resolvers.push(resolve)),
+    sendReply: reply => act(async () => resolvers.shift()(reply)),
+  };
 }
 
 /**
@@ -18,7 +30,7 @@ export function buildErrorReply(status, code, fields = undefined) {
 export function installFakeServer(initialRoutes = {}) {
   const routes = {
     'GET /me': { data: buildOwnUser() },
-    'GET /notifications': { data: { ...EMPTY_PAGE, unreadCount: 0 } },
+    'GET /notifications': buildPageReply([], { unreadCount: 0 }),
     'GET /spots': { data: { items: [], isCapped: false } },
     'POST /me/push-tokens': { status: 204 },
     ...initialRoutes,

@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { NETWORK_FAILURE } from '../fakes/server';
+import { buildPageReply, NETWORK_FAILURE } from '../fakes/server';
 import { getLatestSocket } from '../fakes/socket';
-import { SPOT_ID } from '../support/builders';
+import { buildNotification, SPOT_ID } from '../support/builders';
 import { renderApp } from '../support/renderApp';
-import { buildNotification, buildPageReply } from '../support/social';
 
 const TOKEN_ROUTE = 'POST /me/push-tokens';
 

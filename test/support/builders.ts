@@ -61,3 +61,35 @@ export function buildSpot(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildComment(overrides = {}) {
+  return {
+    id: 'comment-1',
+    spotId: SPOT_ID,
+    authorId: OTHER_USER_ID,
+    authorHandle: 'birdlines',
+    authorDisplayName: 'Theo Marsh',
+    authorPhotoUrl: null,
+    text: 'That light!',
+    createdAt: '2026-01-01T13:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides = {}) {
+  return {
+    id: 'notification-1',
+    recipientId: OWN_USER_ID,
+    actorId: OTHER_USER_ID,
+    actorHandle: 'birdlines',
+    actorDisplayName: 'Theo Marsh',
+    actorPhotoUrl: null,
+    type: 'like',
+    spotId: SPOT_ID,
+    spotThumbUrl: buildSpot().thumbUrl,
+    commentText: null,
+    read: false,
+    createdAt: '2026-01-01T13:00:00Z',
+    ...overrides,
+  };
+}

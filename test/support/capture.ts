@@ -1,42 +1,19 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDisk } from '../fakes/files';
 import { createFakeSpotBackend } from '../fakes/spotBackend';
+import {
+  advanceTime,
+  answerDialog,
+  openTab,
+  pressButton,
+} from './interactions';
 import { renderApp } from './renderApp';
 
-/** These helpers require fake timers. */
-export function advanceTime(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
-
-/** Waits for a dialog to open, presses one of its buttons, and waits for it to close. */
-export async function answerDialog(name) {
-  await advanceTime(1000);
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-  await advanceTime(1000);
-  await advanceTime();
-}
-
-export async function setForeground(isForeground) {
-  act(() => focusManager.setFocused(isForeground));
-  await advanceTime();
-}
-
 export async function openCamera() {
-  fireEvent.press(screen.getByRole('tab', { name: 'Camera' }));
-  await advanceTime();
+  await openTab('Camera');
   await advanceTime();
 }
 
@@ -101,3 +78,12 @@ export async function renderPreview() {
   await pressButton('Take photo');
   return fixture;
 }
+
+// Aliases of helpers that other modules define.
+export {
+  advanceTime,
+  answerDialog,
+  getButton,
+  pressButton,
+  setForeground,
+} from './interactions';

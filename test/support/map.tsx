@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createFakeDevice } from '../fakes/device';
 import { API_BASE_URL } from './builders';
+import { advanceTime } from './interactions';
 import { renderApp } from './renderApp';
 
 export const CENTER = { lat: 41.92, lng: -87.64 };
@@ -44,10 +45,6 @@ export function createMapDevice(mapOverrides = {}) {
   });
 }
 
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 /** Ends a gesture `offset` degrees east of `CENTER`. */
 export function panMap(offset = 0) {
   const center = { ...CENTER, lng: CENTER.lng + offset };
@@ -62,10 +59,6 @@ export function panMap(offset = 0) {
       north: center.lat + 0.02,
     },
   });
-}
-
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 export function pressChip(name) {
@@ -92,4 +85,11 @@ export async function renderMap(
   }
   await advanceTime(10);
   return app;
+}
+
+// Aliases of helpers that other modules define.
+export { advanceTime } from './interactions';
+
+export function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
 }

@@ -1,39 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { buildPageReply } from '../fakes/server';
 import { OWN_USER_ID } from './builders';
-import { advanceTime, pressButton } from './capture';
+import { advanceTime, openTab, pressButton } from './interactions';
 import { renderApp } from './renderApp';
-import { buildPageReply } from './social';
-
-/** These helpers require fake timers. */
-
-export async function selectTab(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime();
-}
-
-export function listPresentedModals() {
-  return screen
-    .UNSAFE_queryAllByType(Modal)
-    .filter(({ props }) => props.visible);
-}
-
-/** Ends the closing animations and reports the dismissal, which Jest's modal does not. */
-export async function finishDismissal() {
-  await advanceTime(1000);
-  const modal = screen
-    .UNSAFE_getAllByType(Modal)
-    .findLast(({ props }) => props.onDismiss && !props.visible);
-  await act(async () => modal.props.onDismiss());
-  await advanceTime();
-}
-
-export async function selectMenuItem(menuLabel, itemLabel) {
-  await pressButton(menuLabel);
-  await pressButton(itemLabel);
-  await finishDismissal();
-}
 
 export async function renderProfileTab({ routes = {}, ...options } = {}) {
   focusManager.setFocused(true);
@@ -45,7 +14,7 @@ export async function renderProfileTab({ routes = {}, ...options } = {}) {
     ...options,
   });
   await advanceTime();
-  await selectTab(/Profile/);
+  await openTab(/Profile/);
   return app;
 }
 
@@ -55,3 +24,11 @@ export async function renderSettings(options = {}) {
   await advanceTime();
   return app;
 }
+
+// Aliases of helpers that other modules define.
+export {
+  finishDismissal,
+  listPresentedModals,
+  openTab as selectTab,
+  selectMenuItem,
+} from './interactions';

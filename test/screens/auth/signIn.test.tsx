@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { loadSession } from '../../../src/auth/session';
 import { buildErrorReply, TIMEOUT } from '../../fakes/server';
 import { buildOwnUser, OWN_USER_ID } from '../../support/builders';
+import { advanceTime } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function renderSignedOut(routes = {}) {
@@ -24,7 +25,7 @@ async function enterCode(text) {
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), text);
 }
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 test('a malformed address is explained beside the field and not sent', async () => {
   const { server } = await renderSignedOut();
@@ -70,12 +71,11 @@ test('a rate limit names its cause and the delay', async () => {
 });
 
 test('a new code can be requested after the 30-second countdown', async () => {
-  jest.useFakeTimers();
   const { server } = await renderSignedOut();
   await submitEmail();
   await screen.findByText('Resend code in 0:30');
 
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceTime(30_000);
   fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
 
   await screen.findByText('We sent you a new code.');

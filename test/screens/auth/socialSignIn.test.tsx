@@ -4,8 +4,8 @@ import { DeviceError } from '../../../src/device/errors';
 import { createFakeDevice } from '../../fakes/device';
 import { buildErrorReply } from '../../fakes/server';
 import { API_BASE_URL } from '../../support/builders';
+import { findButton, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { findButton, pressButton } from '../../support/social';
 
 const CREDENTIAL = {
   provider: 'apple',
@@ -25,6 +25,8 @@ function renderSignIn({
     routes: { 'POST /auth/social': reply },
   });
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 test('without a configured provider there is no button and no divider', async () => {
   await renderSignIn({ providers: [] });

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { advanceTime, pressButton } from '../../support/interactions';
 import {
-  advanceTime,
   buildPin,
   buildPinReply,
   CENTER,
-  pressButton,
   pressChip,
   renderMap,
 } from '../../support/map';
@@ -18,7 +17,7 @@ function pickDay(dayOfMarch) {
 }
 
 async function pressLocate(device) {
-  pressButton('Show my location');
+  await pressButton('Show my location');
   await advanceTime(10);
   const [onFix, onError] = device.location.watchPosition.mock.lastCall ?? [];
   return { onFix, onError };
@@ -46,7 +45,7 @@ describe('pins', () => {
   test('a tap on a pin loads its spot', async () => {
     const { server } = await renderMap(buildPinReply([buildPin()]));
 
-    pressButton('Photo spot');
+    await pressButton('Photo spot');
     await advanceTime(500);
 
     expect(server.getRequests('GET /spots/spot-0')).toHaveLength(1);
@@ -56,7 +55,7 @@ describe('pins', () => {
     const neighbour = buildPin(1, { lat: CENTER.lat + 0.0005 });
     const { device } = await renderMap(buildPinReply([buildPin(), neighbour]));
 
-    pressButton('2 spots');
+    await pressButton('2 spots');
 
     expect(device.map.moveCamera.mock.lastCall[0].zoom).toBeGreaterThan(15);
   });
@@ -65,7 +64,7 @@ describe('pins', () => {
     const pins = Array.from({ length: 20 }, (_, i) => buildPin(i, CENTER));
     await renderMap(buildPinReply(pins));
 
-    pressButton('20 spots');
+    await pressButton('20 spots');
     await advanceTime(500);
 
     expect(screen.getAllByLabelText(/^Photo spot,/)).toHaveLength(20);
@@ -74,7 +73,7 @@ describe('pins', () => {
   test('the list holds only the spots in view', async () => {
     await renderMap(buildPinReply([buildPin(0), buildPin(1), buildPin(50)]));
 
-    pressButton('2 spots here');
+    await pressButton('2 spots here');
     await advanceTime(500);
 
     expect(screen.getAllByLabelText(/^Photo spot,/)).toHaveLength(2);
@@ -85,7 +84,7 @@ describe('preferences', () => {
   test('the filter, the style and the camera survive a restart', async () => {
     const { device } = await renderMap();
     pressChip('Week');
-    pressButton('Show satellite view');
+    await pressButton('Show satellite view');
     await advanceTime(10);
     screen.unmount();
 
@@ -105,7 +104,7 @@ describe('preferences', () => {
     fireEvent.press(screen.getByRole('tab', { name: /^To,/ }));
     pickDay(4);
 
-    pressButton('Apply');
+    await pressButton('Apply');
     await advanceTime(500);
 
     expect(server.getRequests('GET /spots').at(-1).params).toMatchObject({
@@ -119,7 +118,7 @@ describe('preferences', () => {
     pressChip('Custom');
     pickDay(2);
 
-    pressButton('Cancel');
+    await pressButton('Cancel');
     await advanceTime(500);
 
     expect(server.getRequests('GET /spots')).toHaveLength(1);
@@ -146,7 +145,7 @@ describe('Show my location', () => {
     device.permissions.check.mockResolvedValue('denied');
     await pressLocate(device);
 
-    pressButton('Open Settings');
+    await pressButton('Open Settings');
     await advanceTime(500);
 
     expect(device.permissions.openSettings).toHaveBeenCalled();

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NETWORK_FAILURE } from '../../fakes/server';
 import { OTHER_USER_ID } from '../../support/builders';
+import { advanceTime, pressButton } from '../../support/interactions';
 import {
-  advanceTime,
   buildPin,
   buildPinReply,
   createMapDevice,
   panMap,
-  pressButton,
   pressChip,
   queryPins,
   renderMap,
@@ -119,7 +118,7 @@ test('an empty filtered view offers all time', async () => {
   await advanceTime(500);
   expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
 
-  pressButton('Show all time');
+  await pressButton('Show all time');
 
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });
@@ -136,7 +135,7 @@ test('Retry loads the pins after a failed request', async () => {
   const { server } = await renderMap(NETWORK_FAILURE);
   server.routes['GET /spots'] = ONE_PIN;
 
-  pressButton('Retry');
+  await pressButton('Retry');
   await advanceTime(10);
 
   expect(queryPins()).toHaveLength(1);

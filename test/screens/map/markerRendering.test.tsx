@@ -1,5 +1,5 @@
+import { advanceTime } from '../../support/interactions';
 import {
-  advanceTime,
   buildPin,
   buildPinReply,
   panMap,

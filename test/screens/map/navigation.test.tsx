@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSpotLink } from '../../../src/utils/links';
 import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
+import { advanceTime, pressButton } from '../../support/interactions';
 import {
-  advanceTime,
   buildPin,
   buildPinReply,
   panMap,
-  pressButton,
   pressChip,
   renderMap,
 } from '../../support/map';
@@ -25,7 +24,7 @@ async function showSpotOnMap(spot, chipName) {
   pressChip(chipName);
   act(() => app.device.links.emit(buildSpotLink(SPOT_ID)));
   await advanceTime(500);
-  pressButton(new RegExp(spot.placeLabel));
+  await pressButton(new RegExp(spot.placeLabel));
   await advanceTime(500);
   return app;
 }
@@ -36,7 +35,7 @@ async function showOwnSpots(pins) {
   });
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
   await advanceTime(500);
-  pressButton('View on map');
+  await pressButton('View on map');
   await advanceTime(500);
   return app;
 }
@@ -106,7 +105,7 @@ describe('View on map', () => {
   test("offers a way back to everyone's spots", async () => {
     const { server } = await showOwnSpots([buildPin()]);
 
-    pressButton("Show everyone's spots");
+    await pressButton("Show everyone's spots");
     await advanceTime(500);
 
     expect(getLastParams(server).ownSpotsOnly).toBeUndefined();

@@ -1,17 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPeriodLabel } from '../../../src/screens/notifications/getPeriodLabel';
 import { createFakeDevice } from '../../fakes/device';
-import { NETWORK_FAILURE } from '../../fakes/server';
-import { buildSpot, SPOT_ID } from '../../support/builders';
-import { renderApp } from '../../support/renderApp';
+import { buildPageReply, NETWORK_FAILURE } from '../../fakes/server';
+import { buildNotification, buildSpot, SPOT_ID } from '../../support/builders';
 import {
-  buildNotification,
-  buildPageReply,
   findButton,
   openTab,
   pressButton,
   scrollIntoView,
-} from '../../support/social';
+} from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
 
 const READ_ROUTE = 'POST /notifications/read';
 const LIKE = buildNotification({ id: 'like' });

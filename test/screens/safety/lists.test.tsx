@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { NETWORK_FAILURE } from '../../fakes/server';
+import { buildPageReply, NETWORK_FAILURE } from '../../fakes/server';
 import { buildUser, OTHER_USER_ID } from '../../support/builders';
-import { answerDialog, pressButton } from '../../support/capture';
-import { renderSettings, selectMenuItem } from '../../support/settings';
-import { buildPageReply } from '../../support/social';
+import {
+  answerDialog,
+  pressButton,
+  selectMenuItem,
+} from '../../support/interactions';
+import { renderSettings } from '../../support/settings';
 
 beforeEach(() => jest.useFakeTimers());
 

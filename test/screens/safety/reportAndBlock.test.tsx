@@ -1,29 +1,31 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { NETWORK_FAILURE } from '../../fakes/server';
 import {
+  buildPageReply,
+  createDeferredRoute,
+  NETWORK_FAILURE,
+} from '../../fakes/server';
+import {
+  buildComment,
   buildSpot,
   buildUser,
   OTHER_USER_ID,
   OWN_USER_ID,
   SPOT_ID,
 } from '../../support/builders';
-import { advanceTime, answerDialog, pressButton } from '../../support/capture';
+import {
+  advanceTime,
+  answerDialog,
+  finishDismissal,
+  listPresentedModals,
+  pressButton,
+  selectMenuItem,
+} from '../../support/interactions';
 import {
   buildPin,
   buildPinReply,
   queryPins,
   renderMap,
 } from '../../support/map';
-import {
-  finishDismissal,
-  listPresentedModals,
-  selectMenuItem,
-} from '../../support/settings';
-import {
-  buildComment,
-  buildPageReply,
-  createDeferredRoute,
-} from '../../support/social';
 
 const BLOCK_ROUTE = `POST /users/${OTHER_USER_ID}/block`;
 const COMMENT_MENU = 'Options for the comment by @birdlines';

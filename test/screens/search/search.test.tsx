@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { isSearchable } from '../../../src/screens/search/isSearchable';
+import { buildPageReply } from '../../fakes/server';
 import { buildUser } from '../../support/builders';
+import { findButton, openTab, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import {
-  buildPageReply,
-  findButton,
-  openTab,
-  pressButton,
-} from '../../support/social';
 
 const SEARCH_ROUTE = 'GET /users/search';
 

@@ -1,17 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList, KeyboardAvoidingView } from 'react-native';
 import { buildSpotLink } from '../../../src/utils/links';
-import { NETWORK_FAILURE } from '../../fakes/server';
-import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
 import {
-  buildComment,
   buildPageReply,
   createDeferredRoute,
+  NETWORK_FAILURE,
+} from '../../fakes/server';
+import {
+  buildComment,
+  buildSpot,
+  OWN_USER_ID,
+  SPOT_ID,
+} from '../../support/builders';
+import {
   findButton,
   pressButton,
-  renderSpotDetail,
   selectMenuItem,
-} from '../../support/social';
+} from '../../support/interactions';
+import { renderSpotDetail } from '../../support/social';
 
 const LIST_ROUTE = `GET /spots/${SPOT_ID}/comments`;
 const POST_ROUTE = `POST /spots/${SPOT_ID}/comments`;
@@ -190,8 +196,10 @@ test("the spot's owner deletes another user's comment", async () => {
     comments: [buildComment()],
     routes: { 'DELETE /comments/comment-1': { status: 204 } },
   });
-  await pressButton('Options for the comment by @birdlines');
-  await selectMenuItem('Delete comment');
+  await selectMenuItem(
+    'Options for the comment by @birdlines',
+    'Delete comment',
+  );
 
   await pressButton('Delete');
 

@@ -5,9 +5,9 @@ import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
 import {
   findButton,
   pressButton,
-  renderSpotDetail,
   selectMenuItem,
-} from '../../support/social';
+} from '../../support/interactions';
+import { renderSpotDetail } from '../../support/social';
 
 const SPOT_ROUTE = `GET /spots/${SPOT_ID}`;
 const DELETION_ROUTE = `DELETE /spots/${SPOT_ID}`;
@@ -89,8 +89,7 @@ test('a failed deletion shows the error and keeps the spot', async () => {
     spot: OWN_SPOT,
     routes: { [DELETION_ROUTE]: NETWORK_FAILURE },
   });
-  await pressButton('Spot options');
-  await selectMenuItem('Delete spot');
+  await selectMenuItem('Spot options', 'Delete spot');
 
   await pressButton('Delete');
 

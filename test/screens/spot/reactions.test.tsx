@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildErrorReply, NETWORK_FAILURE } from '../../fakes/server';
+import {
+  buildErrorReply,
+  createDeferredRoute,
+  NETWORK_FAILURE,
+} from '../../fakes/server';
 import { getLatestSocket } from '../../fakes/socket';
 import { buildSpot, SPOT_ID } from '../../support/builders';
-import {
-  createDeferredRoute,
-  findButton,
-  pressButton,
-  renderSpotDetail,
-} from '../../support/social';
+import { findButton, pressButton } from '../../support/interactions';
+import { renderSpotDetail } from '../../support/social';
 
 const REACTION_ROUTE = `POST /spots/${SPOT_ID}/reaction`;
 

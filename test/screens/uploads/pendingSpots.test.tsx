@@ -4,8 +4,8 @@ import { createFakeDisk } from '../../fakes/files';
 import { NETWORK_FAILURE } from '../../fakes/server';
 import { createFakeSpotBackend } from '../../fakes/spotBackend';
 import { OWN_USER_ID } from '../../support/builders';
+import { advanceTime } from '../../support/interactions';
 import {
-  advanceTime,
   CENTER,
   createMapDevice,
   queryPins,

@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { stallUpload, toUploadResponse } from '../../fakes/files';
 import { buildErrorReply, NETWORK_FAILURE } from '../../fakes/server';
+import { postFirstSpot, renderPreview } from '../../support/capture';
 import {
   advanceTime,
   answerDialog,
-  postFirstSpot,
   pressButton,
-  renderPreview,
   setForeground,
-} from '../../support/capture';
+} from '../../support/interactions';
 
 const TOO_LARGE = buildErrorReply(413, 'media_too_large');
 
