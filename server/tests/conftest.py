@@ -10,7 +10,8 @@ pytest_plugins = [
     "tests.support.sockets",
     "tests.support.pins",
     "tests.support.spots",
-    "tests.support.safety",
+    "tests.support.database",
+    "tests.support.moderation",
     "tests.support.social_providers",
 ]
 

@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.clients import run_concurrently
-from tests.support.safety import delete_account
-
-ANA_EMAIL = "trail_ana@example.com"
+from tests.support.members import ANA_EMAIL, delete_account
 
 
 @pytest.mark.parametrize("handle", ["trail_ana", " @Trail_Ana "])

@@ -10,19 +10,19 @@ from sqlalchemy import text
 from hereabouts.account_data import exports
 from hereabouts.core.database import db
 from tests.support.clients import ApiClient, run_concurrently
-from tests.support.safety import delete_account
-from tests.support.social import follow, send_comment, send_reaction
+from tests.support.members import delete_account
+from tests.support.social import follow_user, send_comment, send_reaction
 from tests.support.social_providers import build_credential
 
 
 @pytest.fixture
 def request_link(inbox, run_pending_jobs):
-    def request(member):
+    def run_export(member):
         assert member.post("/me/export").status_code == 202
         run_pending_jobs()
         return re.search(r"https://\S+", inbox[-1]["body"])[0]
 
-    return request
+    return run_export
 
 
 @pytest.fixture
@@ -81,8 +81,8 @@ def test_spots_are_geojson_points_with_their_media(client, ana, post_spot, downl
 def test_archive_has_comments_reactions_and_follows(ana, ben, cara, spot, download_archive):
     send_comment(ben, spot, "Nice light.")
     send_reaction(ben, spot, "dislike")
-    follow(ben, ana)
-    follow(cara, ben)
+    follow_user(ben, ana)
+    follow_user(cara, ben)
 
     archive = download_archive(ben)
 

@@ -15,8 +15,9 @@ from hereabouts.comments import service as comment_service
 from hereabouts.core.database import commit_transaction, db
 from tests.support.clients import run_concurrently
 from tests.support.media_files import read_sample
-from tests.support.safety import delete_account, send_report
-from tests.support.social import block, follow, send_comment, send_reaction
+from tests.support.members import delete_account
+from tests.support.moderation import send_report
+from tests.support.social import block_user, follow_user, send_comment, send_reaction
 from tests.support.social_providers import build_credential
 from tests.support.spots import upload_file
 
@@ -46,7 +47,7 @@ class JobKilledError(Exception):
 @pytest.fixture
 def other_spots(ben, cara, post_spot):
     spots = [post_spot(ben), post_spot(cara), post_spot(ben)]
-    follow(ben, cara)
+    follow_user(ben, cara)
     send_reaction(cara, spots[0], "like")
     send_comment(cara, spots[0])
     return spots
@@ -76,16 +77,16 @@ def personal_values(
     ana.post("/me/push-tokens", json={"token": PRIVATE_TEXT})
     spots = [post_spot(ana, caption=PRIVATE_TEXT, lat=12.345678, lng=98.765432) for _ in range(4)]
     for member in (ben, cara):
-        follow(ana, member)
-        follow(member, ana)
+        follow_user(ana, member)
+        follow_user(member, ana)
         send_reaction(member, spots[0], "like")
         send_comment(member, spots[0])
     for spot, value in zip(other_spots, ["like", "dislike", "like"], strict=True):
         send_reaction(ana, spot, value)
         comment_id = send_comment(ana, spot, PRIVATE_TEXT).json["id"]
     stranger = create_member("stranger")
-    block(ana, stranger)
-    block(stranger, ana)
+    block_user(ana, stranger)
+    block_user(stranger, ana)
     send_report(ana, "user", ben.id, note=PRIVATE_TEXT)
     send_report(ben, "user", ana.id, note=PRIVATE_TEXT)
     send_report(ben, "comment", comment_id, note=PRIVATE_TEXT)
@@ -103,7 +104,7 @@ def personal_values(
 def assert_purged(other_spots, list_stored_files, read_tables, find_wrong_counts):
     expected_files = list_stored_files()
 
-    def check(personal_values):
+    def check_traces(personal_values):
         tables = read_tables()
         traces = [
             (table_name, value)
@@ -116,7 +117,7 @@ def assert_purged(other_spots, list_stored_files, read_tables, find_wrong_counts
         assert list_stored_files() == expected_files
         assert find_wrong_counts() == []
 
-    return check
+    return check_traces
 
 
 @pytest.fixture
@@ -126,14 +127,14 @@ def wait_for_blocked_query(app):
         "WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
 
-    def wait():
+    def poll_activity():
         for _ in range(TIMEOUT_SEC * 100):
             with app.app_context():
                 if db.session.scalar(statement):
                     return
         raise TimeoutError("no query waited for a lock")
 
-    return wait
+    return poll_activity
 
 
 def test_scan_finds_nothing_of_the_user(ana, assert_purged, personal_values, run_pending_jobs):

@@ -38,20 +38,20 @@ def routes(app):
 
 
 @pytest.fixture
-def find_other_answers(client, routes):
+def find_unexpected_codes(client, routes):
     """Call each non-public route, and return those whose error code is not `expected_code`."""
 
-    def find(headers, expected_code, skipped_routes=()):
-        answers = {}
+    def call_routes(headers, expected_code, skipped_routes=()):
+        codes_by_route = {}
         for name in routes.keys() - PUBLIC_ROUTES - set(skipped_routes):
             method, rule = routes[name]
             _, path = rule.build({argument: uuid4() for argument in rule.arguments})
             response = client.open(path, method=method, headers=headers)
-            answers[name] = (response.get_json(silent=True) or {}).get("code")
-        assert len(answers) > 20
-        return {name: code for name, code in answers.items() if code != expected_code}
+            codes_by_route[name] = (response.get_json(silent=True) or {}).get("code")
+        assert len(codes_by_route) > 20
+        return {name: code for name, code in codes_by_route.items() if code != expected_code}
 
-    return find
+    return call_routes
 
 
 def build_headers(member):
@@ -63,38 +63,38 @@ def test_every_exempt_route_exists(routes):
 
 
 @pytest.mark.parametrize("authorization", [None, "Bearer", "Bearer a.b.c", "Basic YTpi"])
-def test_missing_or_malformed_token_is_refused(find_other_answers, authorization):
+def test_missing_or_malformed_token_is_refused(find_unexpected_codes, authorization):
     headers = {"Authorization": authorization} if authorization else {}
 
-    assert find_other_answers(headers, "unauthorized") == {}
+    assert find_unexpected_codes(headers, "unauthorized") == {}
 
 
-def test_expired_token_is_refused(ana, clock, find_other_answers):
+def test_expired_token_is_refused(ana, clock, find_unexpected_codes):
     clock.advance(days=180)
 
-    assert find_other_answers(build_headers(ana), "unauthorized") == {}
+    assert find_unexpected_codes(build_headers(ana), "unauthorized") == {}
 
 
-def test_token_is_refused_after_sign_out(ana, find_other_answers):
+def test_token_is_refused_after_sign_out(ana, find_unexpected_codes):
     ana.delete("/auth/session")
 
-    assert find_other_answers(build_headers(ana), "unauthorized") == {}
+    assert find_unexpected_codes(build_headers(ana), "unauthorized") == {}
 
 
-def test_token_is_refused_after_deletion(ana, find_other_answers):
+def test_token_is_refused_after_deletion(ana, find_unexpected_codes):
     ana.delete("/me", json={"handle": "trail_ana"})
 
-    assert find_other_answers(build_headers(ana), "unauthorized") == {}
+    assert find_unexpected_codes(build_headers(ana), "unauthorized") == {}
 
 
-def test_token_is_refused_after_a_suspension_ends(ana, run_moderation, find_other_answers):
+def test_token_is_refused_after_a_suspension_ends(ana, run_moderation, find_unexpected_codes):
     run_moderation("suspend-user", "trail_ana")
     run_moderation("restore-user", "trail_ana")
 
-    assert find_other_answers(build_headers(ana), "unauthorized") == {}
+    assert find_unexpected_codes(build_headers(ana), "unauthorized") == {}
 
 
-def test_token_without_a_profile_works_only_for_setup(sign_in, find_other_answers):
+def test_token_without_a_profile_works_only_for_setup(sign_in, find_unexpected_codes):
     headers = build_headers(sign_in("new@example.com"))
 
-    assert find_other_answers(headers, "profile_required", SETUP_ROUTES) == {}
+    assert find_unexpected_codes(headers, "profile_required", SETUP_ROUTES) == {}

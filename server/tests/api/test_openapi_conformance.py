@@ -17,8 +17,8 @@ from schemathesis.specs.openapi.checks import (
 
 from hereabouts.core.pagination import encode_cursor
 from hereabouts.settings import RateLimits
-from tests.support.safety import send_report
-from tests.support.social import block, follow, send_comment, send_reaction
+from tests.support.moderation import send_report
+from tests.support.social import block_user, follow_user, send_comment, send_reaction
 
 EXAMPLE_COUNT = 12
 CHECKS = [
@@ -37,9 +37,9 @@ OPERATIONS = [result.ok() for result in API_SCHEMA.get_all_operations()]
 def real_values(ana, ben, cara, spot, post_spot, upload_photo):
     """Existing values by parameter name. Random ones alone would stop at 404 or 422."""
     other_spot = post_spot(ben)
-    follow(ana, ben)
-    follow(ben, ana)
-    block(ana, cara)
+    follow_user(ana, ben)
+    follow_user(ben, ana)
+    block_user(ana, cara)
     send_reaction(ben, spot, "like")
     send_report(ana, "user", cara.id)
     spot_ids = [other_spot["id"], spot["id"]]

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from hereabouts.core.api import Access, get_view_access
-from tests.support.social import block, follow, send_comment, send_reaction
+from tests.support.social import block_user, follow_user, send_comment, send_reaction
 
 # These have no parameter through which a request could name another user's data.
 VIEWER_ONLY_ROUTES = {"DELETE /auth/session", "POST /media", "POST /me/export"}
@@ -15,9 +15,9 @@ DERIVED_COLUMNS = {"follower_count", "like_count", "dislike_count", "comment_cou
 @pytest.fixture
 def request_bodies(ana, ben, cara, spot, upload_photo, build_spot_body, create_member):
     """Give `ana` data of each kind, and return the body of each write route that targets it."""
-    follow(ana, cara)
-    follow(cara, ana)
-    block(ana, create_member("stranger"))
+    follow_user(ana, cara)
+    follow_user(cara, ana)
+    block_user(ana, create_member("stranger"))
     send_reaction(ana, spot, "like")
     send_comment(cara, spot)
     media_id = upload_photo(ana)["id"]
@@ -55,7 +55,7 @@ def write_routes(app):
 
 @pytest.fixture
 def read_rows_without_ben(ben, read_tables):
-    def read():
+    def read_rows():
         return [
             {name: value for name, value in row._mapping.items() if name not in DERIVED_COLUMNS}
             for rows in read_tables().values()
@@ -63,7 +63,7 @@ def read_rows_without_ben(ben, read_tables):
             if ben.id not in str(row)
         ]
 
-    return read
+    return read_rows
 
 
 def test_every_write_route_is_covered(write_routes, request_bodies):
@@ -116,7 +116,7 @@ def test_another_users_handle_cannot_be_taken(ana, ben):
 
 
 def test_blocked_user_cannot_remove_the_block(ana, ben):
-    block(ana, ben)
+    block_user(ana, ben)
 
     ben.delete(f"/users/{ana.id}/block")
 

@@ -2,20 +2,20 @@ import pytest
 from pydantic import AnyUrl
 from sqlalchemy import select
 
+from benchmarks.support.services import find_free_port
 from hereabouts.auth.models import EmailCode
 from hereabouts.core.database import db
-from tests.support.network import find_free_port
 
 EMAIL = "ana@example.com"
 
 
 @pytest.fixture
 def request_code(client, inbox):
-    def request(email=EMAIL):
+    def send_code_request(email=EMAIL):
         assert client.post("/auth/code", json={"email": email}).status_code == 204
         return inbox[-1]["subject"].split()[0]
 
-    return request
+    return send_code_request
 
 
 def verify_code(client, code, email=EMAIL):
@@ -148,7 +148,7 @@ def test_10_wrong_codes_lock_the_address(client, request_code):
     assert verify_code(client, request_code()).status_code == 429
 
 
-def test_smtp_outage_answers_503_without_using_up_the_limit(client, settings, monkeypatch):
+def test_smtp_outage_answers_503_without_consuming_the_limit(client, settings, monkeypatch):
     monkeypatch.setattr(settings, "smtp_url", AnyUrl(f"smtp://127.0.0.1:{find_free_port()}"))
 
     statuses = {client.post("/auth/code", json={"email": EMAIL}).status_code for _ in range(6)}

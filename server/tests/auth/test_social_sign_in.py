@@ -4,7 +4,7 @@ import pytest
 from hereabouts.auth.social import apple
 from hereabouts.core.circuit_breaker import DependencyError
 from tests.support.clients import ApiClient, run_concurrently
-from tests.support.safety import delete_account
+from tests.support.members import delete_account
 from tests.support.social_providers import build_credential
 
 pytestmark = pytest.mark.usefixtures("provider_server")

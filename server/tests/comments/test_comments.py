@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.social import fetch_ids, fetch_items, report, send_comment
+from tests.support.moderation import report_subject
+from tests.support.social import fetch_ids, fetch_items, send_comment
 
 
 @pytest.fixture
@@ -14,11 +15,17 @@ def get_comment_count(member, spot):
     return member.get(f"/spots/{spot['id']}").json["commentCount"]
 
 
-def test_comments_are_counted_and_listed_newest_first(ana, ben, spot, comments_path):
+def test_comments_are_listed_newest_first(ana, ben, spot, comments_path):
     responses = [send_comment(ben, spot, "First"), send_comment(ana, spot, "Second")]
 
     assert [response.status_code for response in responses] == [201, 201]
     assert fetch_items(ana, comments_path) == [responses[1].json, responses[0].json]
+
+
+def test_comments_are_counted(ana, ben, spot):
+    send_comment(ben, spot)
+    send_comment(ana, spot)
+
     assert get_comment_count(ana, spot) == 2
 
 
@@ -119,7 +126,7 @@ def test_deleting_an_unknown_comment_is_not_found(ana):
 def test_reported_comment_disappears_only_for_the_reporter(ana, ben, cara, spot, comments_path):
     comment = send_comment(ben, spot).json
 
-    report(cara, "comment", comment["id"])
+    report_subject(cara, "comment", comment["id"])
 
     assert fetch_ids(cara, comments_path) == []
     assert fetch_ids(ana, comments_path) == [comment["id"]]

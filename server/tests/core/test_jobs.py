@@ -16,11 +16,11 @@ from hereabouts.core.redis_client import get_redis
 
 @pytest.fixture
 def register_task(app, monkeypatch):
-    def register(function):
+    def register_function(function):
         task = SimpleNamespace(run=function)
         monkeypatch.setitem(get_celery_app(app).tasks, "test.task", task)
 
-    return register
+    return register_function
 
 
 def commit_job(app, task_name, *arguments):
@@ -70,7 +70,7 @@ def test_arguments_do_not_reach_redis(app, settings):
 def test_lost_job_is_published_again(app, clock, run_task, task_name, queue_name):
     commit_job(app, task_name)
     purge_queues(app)
-    clock.offset += timedelta(seconds=31)
+    clock.advance(seconds=31)
 
     run_task("core.republish_overdue_jobs")
 
@@ -81,7 +81,7 @@ def test_job_is_not_published_again_into_a_long_queue(app, clock, run_task, monk
     monkeypatch.setattr(jobs, "REPUBLISH_MAX_QUEUE_LENGTH", 3)
     for _ in range(3):
         commit_job(app, "test.task")
-    clock.offset += timedelta(hours=1)
+    clock.advance(hours=1)
 
     run_task("core.republish_overdue_jobs")
 

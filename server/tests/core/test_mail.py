@@ -9,7 +9,7 @@ REFUSED_ADDRESS = "refused@example.com"
 def refuse_address(smtp_server, monkeypatch):
     """Make the server answer the SMTP `command` with `reply` for `REFUSED_ADDRESS`."""
 
-    def refuse(command, reply):
+    def install_handlers(command, reply):
         accept_data = smtp_server.handler.handle_DATA
 
         async def answer_recipient(_server, _session, envelope, address, _options):
@@ -26,7 +26,7 @@ def refuse_address(smtp_server, monkeypatch):
         monkeypatch.setattr(smtp_server.handler, "handle_RCPT", answer_recipient, raising=False)
         monkeypatch.setattr(smtp_server.handler, "handle_DATA", answer_data)
 
-    return refuse
+    return install_handlers
 
 
 def request_code(client, email):
@@ -41,7 +41,7 @@ def request_code(client, email):
         ("DATA", "451 Try later", "service_unavailable"),
     ],
 )
-def test_only_a_permanent_refusal_blames_the_address(
+def test_only_a_permanent_refusal_answers_email_refused(
     client, refuse_address, command, reply, expected_code
 ):
     refuse_address(command, reply)

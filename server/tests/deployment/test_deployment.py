@@ -23,13 +23,13 @@ def deployment(migrated_app, settings):
 
 
 @pytest.fixture
-def send(deployment, ana):
-    def send_request(method, path, **options):
+def send_request(deployment, ana):
+    def send_with_token(method, path, **options):
         headers = {"Authorization": f"Bearer {ana.token}", **options.pop("headers", {})}
         options |= {"verify": deployment.certificate_path, "timeout": 30}
         return requests.request(method, deployment.origin + path, headers=headers, **options)
 
-    return send_request
+    return send_with_token
 
 
 @pytest.fixture
@@ -48,12 +48,12 @@ def stop_service(deployment):
     """Send SIGTERM to a service, and start it again after the test."""
     services = []
 
-    def stop(name):
+    def send_sigterm(name):
         services.append(deployment.services[name])
         services[-1].process.send_signal(signal.SIGTERM)
         return services[-1].process
 
-    yield stop
+    yield send_sigterm
     for service in services:
         service.process.wait(60)
         service.start()
@@ -69,20 +69,23 @@ def read_logs(deployment):
     return "".join(path.read_text() for path in deployment.directory.glob("*.log"))
 
 
-def test_json_is_compressed_and_has_hsts(send, ana, post_spot):
+def test_json_is_compressed(send_request, ana, post_spot):
     post_spot(ana)
     post_spot(ana)
 
-    headers = send("GET", f"/users/{ana.id}/spots").headers
+    headers = send_request("GET", f"/users/{ana.id}/spots").headers
 
     assert headers["Content-Encoding"] == "gzip"
-    assert headers["Strict-Transport-Security"] == "max-age=63072000"
 
 
-def test_media_range_passes_through(send, ana, upload_photo):
+def test_response_has_hsts(send_request):
+    assert send_request("GET", "/me").headers["Strict-Transport-Security"] == "max-age=63072000"
+
+
+def test_media_range_passes_through(send_request, ana, upload_photo):
     path = f"/media/{upload_photo(ana)['id']}/photo.jpg"
 
-    response = send("GET", path, headers={"Range": "bytes=0-1"})
+    response = send_request("GET", path, headers={"Range": "bytes=0-1"})
 
     assert (response.status_code, response.content) == (206, b"\xff\xd8")
 
@@ -95,20 +98,24 @@ def test_media_range_passes_through(send, ana, upload_photo):
         (26_000_000, "media_too_large"),
     ],
 )
-def test_upload_limit_is_25_mb(send, byte_count, code):
-    assert send("POST", "/media", files={"file": bytes(byte_count)}).json()["code"] == code
+def test_upload_limit_is_25_mb(send_request, byte_count, code):
+    assert send_request("POST", "/media", files={"file": bytes(byte_count)}).json()["code"] == code
 
 
-def test_json_body_over_64_kb_is_refused(send):
-    response = send("PATCH", "/me", json={"bio": "a" * 64_000})
+def test_json_body_over_64_kb_is_refused(send_request):
+    response = send_request("PATCH", "/me", json={"bio": "a" * 64_000})
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
-def test_events_of_the_api_and_the_worker_reach_the_socket(send, socket, ana, ben, post_spot):
+def test_events_of_the_api_and_the_worker_reach_the_socket(
+    send_request, socket, ana, ben, post_spot
+):
     path = f"/spots/{post_spot(ana)['id']}/comments"
 
-    send("POST", path, json={"text": "Lovely"}, headers={"Authorization": f"Bearer {ben.token}"})
+    send_request(
+        "POST", path, json={"text": "Lovely"}, headers={"Authorization": f"Bearer {ben.token}"}
+    )
 
     names = {json.loads(socket.recv()[2:])[0] for _ in range(2)}
     assert names == {"notification:new", "push:new"}
@@ -120,13 +127,13 @@ def test_socket_pool_disconnects_its_sockets_at_shutdown(stop_service, socket):
     assert socket.recv() == "41"
 
 
-def test_request_in_progress_finishes_at_shutdown(send, stop_service, settings):
+def test_request_in_progress_finishes_at_shutdown(send_request, stop_service, settings):
     count_waiting = (
         "SELECT count(*) FROM pg_locks WHERE relation = 'users'::regclass AND NOT granted"
     )
     with ThreadPoolExecutor() as executor, psycopg.connect(str(settings.database_url)) as blocker:
         blocker.execute("LOCK TABLE users")
-        pending_response = executor.submit(send, "GET", "/me")
+        pending_response = executor.submit(send_request, "GET", "/me")
         wait_until(lambda: blocker.execute(count_waiting).fetchone()[0])
         processes = [stop_service("api 1"), stop_service("api 2")]
         wait_until(lambda: any(process.poll() is not None for process in processes))
@@ -134,19 +141,27 @@ def test_request_in_progress_finishes_at_shutdown(send, stop_service, settings):
     assert pending_response.result().status_code == 200
 
 
-def test_unreachable_api_gives_503_in_the_error_format(send, stop_service):
+def test_unreachable_api_gives_503_in_the_error_format(send_request, stop_service):
     for process in [stop_service("api 1"), stop_service("api 2")]:
         process.wait(60)
 
-    response = send("GET", "/me")
+    response = send_request("GET", "/me")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
-def test_logs_share_the_request_id_and_hold_no_url_or_token(send, deployment, ana):
-    send("POST", "/media?signature=topsecret", files={"file": bytes(26_000_000)})
-    send("GET", "/spots?signature=topsecret" + "a" * 5000)
-    request_id = send("GET", "/spots/topsecret?signature=topsecret").headers["X-Request-ID"]
+def test_nginx_and_the_api_log_the_same_request_id(send_request, deployment):
+    request_id = send_request("GET", "/me").headers["X-Request-ID"]
+
+    wait_until(lambda: request_id in (deployment.directory / "access.log").read_text(), 10)
+
+    assert read_logs(deployment).count(request_id) == 2
+
+
+def test_logs_hold_no_url_or_token(send_request, deployment, ana):
+    send_request("POST", "/media?signature=topsecret", files={"file": bytes(26_000_000)})
+    send_request("GET", "/spots?signature=topsecret" + "a" * 5000)
+    request_id = send_request("GET", "/spots/topsecret?signature=topsecret").headers["X-Request-ID"]
 
     wait_until(lambda: read_logs(deployment).count(request_id) == 2, 10)
 

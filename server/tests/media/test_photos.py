@@ -21,7 +21,7 @@ from tests.support.spots import upload_file
 def convert_photo(ana, download_image):
     """Upload `content` and return the served photo and thumbnail."""
 
-    def convert(content):
+    def upload_and_download(content):
         response = upload_file(ana, content)
         assert (response.status_code, response.json.get("mediaType")) == (201, "photo")
         photo = download_image(response.json["mediaUrl"])
@@ -29,7 +29,7 @@ def convert_photo(ana, download_image):
         assert photo.size == (response.json["width"], response.json["height"])
         return photo, download_image(response.json["thumbUrl"])
 
-    return convert
+    return upload_and_download
 
 
 def build_exif(orientation):

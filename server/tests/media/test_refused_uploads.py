@@ -18,12 +18,12 @@ from tests.support.spots import upload_file
 
 @pytest.fixture
 def assert_refused(ana, count_stored_media):
-    def check(content, code, status=422):
+    def check_refusal(content, code, status=422):
         response = upload_file(ana, content)
         assert (response.status_code, response.json.get("code")) == (status, code), response.json
         assert count_stored_media() == (0, 0)
 
-    return check
+    return check_refusal
 
 
 @pytest.mark.parametrize(

@@ -36,7 +36,7 @@ class ServedVideo:
 def convert_video(ana, client, download_image, run_pending_jobs):
     """Upload `content`, run the jobs, and check what holds for every served video."""
 
-    def convert(content):
+    def upload_and_download(content):
         response = upload_file(ana, content)
         media = response.json
         assert (response.status_code, media.get("mediaType")) == (201, "video"), media
@@ -52,7 +52,7 @@ def convert_video(ana, client, download_image, run_pending_jobs):
         assert float(video.container["duration"]) <= 15
         return video
 
-    return convert
+    return upload_and_download
 
 
 def assert_displayed(video, size, colors=(RED, GREEN, BLUE, YELLOW)):

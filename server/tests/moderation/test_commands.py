@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.safety import delete_account, send_report
+from tests.support.members import delete_account
+from tests.support.moderation import send_report
 from tests.support.social import fetch_items, send_comment
 
 UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"

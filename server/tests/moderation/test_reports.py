@@ -3,8 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import run_concurrently
-from tests.support.safety import delete_account, send_report
-from tests.support.social import block, fetch_items, send_comment
+from tests.support.members import delete_account
+from tests.support.moderation import send_report
+from tests.support.social import block_user, fetch_items, send_comment
 
 
 @pytest.fixture
@@ -82,13 +83,13 @@ def test_invalid_field_is_named(ana, ben, fields):
 
 
 def test_blocked_user_can_be_reported(ana, ben):
-    block(ben, ana)
+    block_user(ben, ana)
 
     assert send_report(ben, "user", ana.id).json["subjectHandle"] == "trail_ana"
 
 
 def test_report_of_a_blocker_reveals_nothing_about_them(ana, ben, spot):
-    block(ana, ben)
+    block_user(ana, ben)
 
     report = send_report(ben, "spot", spot["id"]).json
 

@@ -1,19 +1,17 @@
 import pytest
 
-from tests.support.safety import delete_account, read_latest_code
-from tests.support.social import fetch_items, follow, send_comment
-
-ANA_EMAIL = "trail_ana@example.com"
+from tests.support.members import ANA_EMAIL, delete_account, read_latest_code
+from tests.support.social import fetch_items, follow_user, send_comment
 
 
 @pytest.fixture
 def read_visible_content(client, ana, ben, spot, post_spot):
     """Return what `ben` and a visitor can see of `ana`, as a count or a flag for each path."""
-    follow(ben, ana)
-    follow(ana, ben)
+    follow_user(ben, ana)
+    follow_user(ana, ben)
     comments_path = f"/spots/{send_comment(ana, post_spot(ben)).json['spotId']}/comments"
 
-    def read():
+    def read_paths():
         pins = ben.get("/spots", query_string={"geohashes": spot["geohash"][:3]}).json["items"]
         return {
             "pin": spot["id"] in [pin["id"] for pin in pins],
@@ -28,20 +26,20 @@ def read_visible_content(client, ana, ben, spot, post_spot):
             "notifications": len(fetch_items(ben, "/notifications")),
         }
 
-    assert all(read().values())
-    return read
+    assert all(read_paths().values())
+    return read_paths
 
 
 @pytest.fixture
 def delete_suspended_account(client, inbox, ana, run_moderation):
     run_moderation("suspend-user", "trail_ana")
 
-    def delete():
+    def delete_on_web_page():
         client.post("/delete-account", data={"email": ANA_EMAIL})
         form = {"email": ANA_EMAIL, "code": read_latest_code(inbox)}
         assert "Account deleted" in client.post("/delete-account/confirm", data=form).text
 
-    return delete
+    return delete_on_web_page
 
 
 @pytest.mark.parametrize("template", ["@Trail_Ana ", "{id}", "Trail_Ana@example.com"])

@@ -1,6 +1,6 @@
 import pytest
 
-ANA_EMAIL = "trail_ana@example.com"
+from tests.support.members import ANA_EMAIL
 
 
 @pytest.mark.parametrize(

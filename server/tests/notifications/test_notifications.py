@@ -1,5 +1,6 @@
 from hereabouts.notifications.schemas import UNREAD_COUNT_MAX
-from tests.support.social import fetch_ids, fetch_items, report, send_comment, send_reaction
+from tests.support.moderation import report_subject
+from tests.support.social import fetch_ids, fetch_items, send_comment, send_reaction
 
 
 def get_unread_count(member):
@@ -115,7 +116,7 @@ def test_deleting_a_spot_removes_its_notifications(ana, ben, spot):
 def test_reporting_a_comment_hides_only_its_notification(ana, ben, spot):
     send_reaction(ben, spot, "like")
 
-    report(ana, "comment", send_comment(ben, spot).json["id"])
+    report_subject(ana, "comment", send_comment(ben, spot).json["id"])
 
     assert [item["type"] for item in fetch_items(ana, "/notifications")] == ["like"]
     assert get_unread_count(ana) == 1

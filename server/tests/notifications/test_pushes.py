@@ -12,12 +12,12 @@ from tests.support.social import fetch_ids, fetch_items, send_comment, send_reac
 
 @pytest.fixture
 def get_token_owners(app):
-    def get():
+    def fetch_owners():
         with app.app_context():
             rows = db.session.execute(select(PushToken.token, SignIn.account_id).join(SignIn))
             return {token: str(account_id) for token, account_id in rows}
 
-    return get
+    return fetch_owners
 
 
 def register_token(member, token):

@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.social import (
-    block,
+    block_user,
     fetch_ids,
-    follow,
+    follow_user,
     get_follow_counts,
     send_comment,
     send_reaction,
@@ -16,12 +16,12 @@ from tests.support.social import (
 def add_block(request, ana, ben):
     """Every effect of a block must hold whichever side made it."""
     pair = (ana, ben) if request.param == "ana blocks ben" else (ben, ana)
-    return lambda: block(*pair)
+    return lambda: block_user(*pair)
 
 
 def test_block_removes_follows_in_both_directions(ana, ben, add_block):
-    follow(ana, ben)
-    follow(ben, ana)
+    follow_user(ana, ben)
+    follow_user(ben, ana)
 
     add_block()
 
@@ -58,7 +58,7 @@ def test_user_leaves_search(ben, add_block):
 
 
 def test_spots_leave_the_feed(ana, ben, spot, add_block):
-    follow(ben, ana)
+    follow_user(ben, ana)
 
     add_block()
 
@@ -66,8 +66,8 @@ def test_spots_leave_the_feed(ana, ben, spot, add_block):
 
 
 def test_user_leaves_the_lists_of_a_third_user(ana, ben, cara, add_block):
-    follow(ana, cara)
-    follow(cara, ana)
+    follow_user(ana, cara)
+    follow_user(cara, ana)
 
     add_block()
 
@@ -113,17 +113,17 @@ def test_author_can_still_delete_a_comment(ben, spot, add_block):
 
 
 def test_blocked_list_has_only_the_viewers_blocks_newest_first(ana, ben, cara):
-    block(ana, ben)
-    block(ana, cara)
-    block(ana, ben)
+    block_user(ana, ben)
+    block_user(ana, cara)
+    block_user(ana, ben)
 
     assert fetch_ids(ana, "/me/blocks") == [cara.id, ben.id]
     assert fetch_ids(ben, "/me/blocks") == []
 
 
 def test_unblock_restores_visibility_but_not_follows(ana, ben):
-    follow(ana, ben)
-    block(ana, ben)
+    follow_user(ana, ben)
+    block_user(ana, ben)
 
     assert ana.delete(f"/users/{ben.id}/block").status_code == 204
 
@@ -131,8 +131,8 @@ def test_unblock_restores_visibility_but_not_follows(ana, ben):
 
 
 def test_unblock_leaves_the_other_sides_block(ana, ben):
-    block(ana, ben)
-    block(ben, ana)
+    block_user(ana, ben)
+    block_user(ben, ana)
 
     ben.delete(f"/users/{ana.id}/block")
 

@@ -5,36 +5,23 @@ from itertools import permutations
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 
-from hereabouts.core.database import db
 from tests.support.clients import run_concurrently
-from tests.support.social import fetch_ids, follow, send_comment, send_reaction
+from tests.support.social import fetch_ids, follow_user, send_comment, send_reaction
 
-WRONG_COUNTS_QUERY = text("""
-    SELECT id FROM spots WHERE (like_count, dislike_count, comment_count) <> (
-        (SELECT count(*) FROM reactions WHERE spot_id = spots.id AND value = 'like'),
-        (SELECT count(*) FROM reactions WHERE spot_id = spots.id AND value = 'dislike'),
-        (SELECT count(*) FROM comments WHERE spot_id = spots.id))
-    UNION ALL
-    SELECT id FROM users WHERE (follower_count, following_count) <> (
-        (SELECT count(*) FROM follows WHERE followee_id = users.id),
-        (SELECT count(*) FROM follows WHERE follower_id = users.id))
-""")
 ROUND_COUNT = 8
 
 
 @pytest.fixture
-def send_concurrently(app):
+def send_concurrently(find_wrong_counts):
     """Send the requests at once, assert that every count is right, and return the statuses."""
 
-    def send(requests):
+    def send_requests(requests):
         responses = run_concurrently(requests)
-        with app.app_context():
-            assert db.session.scalars(WRONG_COUNTS_QUERY).all() == []
+        assert find_wrong_counts() == []
         return {response.status_code for response in responses}
 
-    return send
+    return send_requests
 
 
 def test_many_users_react_to_one_spot(ana, spot, create_members, send_concurrently):
@@ -85,8 +72,8 @@ def test_no_follow_survives_a_simultaneous_block(ana, create_members, send_concu
 
 
 def test_users_block_each_other_at_once(ana, ben, send_concurrently):
-    follow(ana, ben)
-    follow(ben, ana)
+    follow_user(ana, ben)
+    follow_user(ben, ana)
     requests = [partial(a.post, f"/users/{b.id}/block") for a, b in permutations([ana, ben])]
 
     assert send_concurrently(requests) == {204}

@@ -8,7 +8,7 @@ import pytest
 
 from hereabouts.core.pagination import PAGE_SIZE
 from tests.support.clock import AdjustableClock
-from tests.support.social import block, fetch_ids, follow, send_comment
+from tests.support.social import block_user, fetch_ids, follow_user, send_comment
 
 LIST_NAMES = ["followers", "following", "blocks", "spots", "feed", "comments", "notifications"]
 
@@ -22,13 +22,13 @@ class PagedList(NamedTuple):
 @pytest.fixture
 def paged_list(request, ana, spot, create_member, post_spot):
     def add_feed_spot(member):
-        follow(ana, member)
+        follow_user(ana, member)
         post_spot(member)
 
     path, add_item = {
-        "followers": (f"/users/{ana.id}/followers", lambda member: follow(member, ana)),
-        "following": (f"/users/{ana.id}/following", lambda member: follow(ana, member)),
-        "blocks": ("/me/blocks", lambda member: block(ana, member)),
+        "followers": (f"/users/{ana.id}/followers", lambda member: follow_user(member, ana)),
+        "following": (f"/users/{ana.id}/following", lambda member: follow_user(ana, member)),
+        "blocks": ("/me/blocks", lambda member: block_user(ana, member)),
         "spots": (f"/users/{ana.id}/spots", lambda _member: post_spot(ana)),
         "feed": ("/feed", add_feed_spot),
         "comments": (f"/spots/{spot['id']}/comments", lambda member: send_comment(member, spot)),

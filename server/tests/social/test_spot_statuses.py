@@ -1,22 +1,19 @@
 """A spot that is being transcoded or is hidden takes no part in the social features."""
 
 import pytest
-from sqlalchemy import update
 
-from hereabouts.core.database import db
 from hereabouts.spots.models import Spot, SpotStatus
-from tests.support.social import fetch_ids, follow, send_comment, send_reaction
+from tests.support.social import fetch_ids, follow_user, send_comment, send_reaction
 
 
 @pytest.fixture(params=[SpotStatus.UPLOADING, SpotStatus.DELETED])
-def unpublished_spot(request, app, spot):
-    with app.app_context(), db.engine.begin() as connection:
-        connection.execute(update(Spot).values(status=request.param))
+def unpublished_spot(request, spot, update_rows):
+    update_rows(Spot, status=request.param)
     return spot
 
 
 def test_spot_is_in_no_list(ana, ben, unpublished_spot):
-    follow(ben, ana)
+    follow_user(ben, ana)
 
     assert fetch_ids(ben, "/feed") == fetch_ids(ben, f"/users/{ana.id}/spots") == []
 

@@ -60,7 +60,7 @@ def test_only_the_newest_500_are_returned(ana, insert_spots, spot_count, is_capp
     assert pins["isCapped"] is is_capped
 
 
-def test_dense_city_outside_the_box_does_not_use_up_the_cap(ana, insert_spots):
+def test_dense_city_outside_the_box_does_not_count_towards_the_cap(ana, insert_spots):
     [visible_id] = insert_spots(build_spot_row(ana, 0, lng=-87.7))
     insert_spots(*(build_spot_row(ana, index, lng=-87.6) for index in range(1, 502)))
 
@@ -105,7 +105,7 @@ def test_block_hides_spots_in_both_directions(ana, ben, insert_spots):
     assert (get_pin_ids(ana), get_pin_ids(ben)) == ([ana_spot_id], [ben_spot_id])
 
 
-def test_blocked_spots_do_not_use_up_the_cap(ana, ben, insert_spots):
+def test_blocked_spots_do_not_count_towards_the_cap(ana, ben, insert_spots):
     [visible_id] = insert_spots(build_spot_row(ana, 0))
     insert_spots(*(build_spot_row(ben, index) for index in range(1, 600)))
 

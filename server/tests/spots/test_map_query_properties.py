@@ -11,7 +11,7 @@ CENTERS = [(41.92, -87.65), (-16.8, 180), (-16.8, -180), (90, 0), (-90, 120), (0
 MINUTE_COUNT = 300
 
 
-def clamp(value, limit):
+def clamp_degrees(value, limit):
     return max(-limit, min(limit, value))
 
 
@@ -29,8 +29,8 @@ def spot_rows(ana, ben, create_member, insert_spots):
         row = build_spot_row(
             author,
             generator.randrange(MINUTE_COUNT),
-            lat=clamp(generator.gauss(lat, spread), 90),
-            lng=clamp(generator.gauss(lng, spread), 180),
+            lat=clamp_degrees(generator.gauss(lat, spread), 90),
+            lng=clamp_degrees(generator.gauss(lng, spread), 180),
             status=generator.choice(["live"] * 8 + ["uploading", "deleted"]),
         )
         rows.append(row)

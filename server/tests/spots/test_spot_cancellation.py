@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.clients import run_concurrently
+from tests.support.spots import get_spot_count
 
 
 def cancel_creation(member, key):
@@ -13,7 +14,7 @@ def test_cancellation_deletes_the_spot_of_its_key(ana, post_spot):
 
     assert cancel_creation(ana, key).status_code == 204
     assert ana.get(f"/spots/{spot['id']}").status_code == 404
-    assert ana.get("/me").json["spotCount"] == 0
+    assert get_spot_count(ana) == 0
 
 
 def test_creation_that_arrives_after_its_cancellation_answers_410(ana, build_spot_body):
@@ -49,4 +50,4 @@ def test_concurrent_creation_and_cancellation_leave_no_spot(ana, build_spot_body
         ]
     )
 
-    assert ana.get("/me").json["spotCount"] == 0
+    assert get_spot_count(ana) == 0

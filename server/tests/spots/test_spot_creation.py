@@ -2,26 +2,28 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
 
-from hereabouts.core.database import db
-from hereabouts.spots.geohash import encode_geohash
-from hereabouts.users.models import User
 from tests.support.clients import run_concurrently
-
-
-def get_spot_count(member):
-    return member.get("/me").json["spotCount"]
+from tests.support.spots import get_spot_count
 
 
 def test_spot_is_live_at_the_posted_position(ana, ben, post_spot):
-    posted = post_spot(ana, caption="  First light ", lat=41.9214, lng=-87.6513)
+    posted_spot = post_spot(ana, lat=41.9214, lng=-87.6513)
 
-    spot = ben.get(f"/spots/{posted['id']}").json
-    assert spot == posted
-    assert (spot["status"], spot["caption"]) == ("live", "First light")
-    assert (spot["lat"], spot["lng"]) == (41.9214, -87.6513)
+    spot = ben.get(f"/spots/{posted_spot['id']}").json
+
+    assert spot == posted_spot
+    assert (spot["status"], spot["lat"], spot["lng"]) == ("live", 41.9214, -87.6513)
+
+
+def test_posting_raises_the_spot_count(ana, post_spot):
+    post_spot(ana)
+
     assert get_spot_count(ana) == 1
+
+
+def test_caption_is_trimmed(ana, post_spot):
+    assert post_spot(ana, caption="  First light ")["caption"] == "First light"
 
 
 def test_repeated_key_returns_the_same_spot(ana, build_spot_body):
@@ -83,10 +85,9 @@ def test_media_of_another_user_is_not_found(ana, ben, upload_photo, build_spot_b
     assert (response.status_code, response.json["code"]) == (404, "media_not_found")
 
 
-def test_hidden_author_cannot_post(app, ana, build_spot_body):
+def test_hidden_author_cannot_post(ana, build_spot_body, hide_user):
     body = build_spot_body(ana)
-    with app.app_context(), db.engine.begin() as connection:
-        connection.execute(update(User).values(is_hidden=True))
+    hide_user(ana)
 
     assert ana.post("/spots", json=body).status_code == 401
 
@@ -136,21 +137,3 @@ def test_implausible_capture_time_becomes_server_time(ana, post_spot, captured_a
     spot = post_spot(ana, capturedAt=captured_at)
 
     assert spot["capturedAt"] == spot["createdAt"]
-
-
-@pytest.mark.parametrize(
-    ("lat", "lng", "ngeohash_result"),
-    [
-        (41.9214, -87.6513, "dp3wmrw3b"),
-        (0, 0, "7zzzzzzzz"),
-        (45, 90, "tzzzzzzzz"),
-        (42.1875, -87.1875, "dp3zzzzzz"),
-        (90, 180, "zzzzzzzzz"),
-        (-90, -180, "000000000"),
-        (-16.8, 180, "rvpbrvxuz"),
-        (-16.8, -180, "2j002j8hb"),
-        (-16.8, 179.99, "rvpbrv8sy"),
-    ],
-)
-def test_geohash_equals_that_of_the_app(lat, lng, ngeohash_result):
-    assert encode_geohash(lat, lng) == ngeohash_result

@@ -1,12 +1,18 @@
 from tests.support.clients import run_concurrently
+from tests.support.spots import get_spot_count
 
 
-def test_deleted_spot_is_gone_and_not_counted(ana, post_spot):
+def test_deleted_spot_is_not_found(ana, post_spot):
     path = f"/spots/{post_spot(ana)['id']}"
 
     assert ana.delete(path).status_code == 204
     assert ana.get(path).status_code == 404
-    assert ana.get("/me").json["spotCount"] == 0
+
+
+def test_deletion_lowers_the_spot_count(ana, post_spot):
+    ana.delete(f"/spots/{post_spot(ana)['id']}")
+
+    assert get_spot_count(ana) == 0
 
 
 def test_files_stop_being_served_before_the_worker_runs(ana, client, post_spot):
@@ -60,4 +66,4 @@ def test_concurrent_deletions_decrement_once(ana, post_spot):
     responses = run_concurrently([lambda: ana.delete(path)] * 4)
 
     assert {response.status_code for response in responses} <= {204, 404}
-    assert ana.get("/me").json["spotCount"] == 1
+    assert get_spot_count(ana) == 1

@@ -3,15 +3,14 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from hereabouts.core.database import db
 from hereabouts.media import transcoding
 from hereabouts.spots.models import Spot, SpotStatus
-from hereabouts.users.models import User
 from tests.support.clients import run_concurrently
 from tests.support.media_files import generate_video
-from tests.support.spots import upload_file
+from tests.support.spots import get_spot_count, upload_file
 
 
 @pytest.fixture(scope="module")
@@ -28,7 +27,7 @@ def media_id(ana, hevc_content):
 def call_during_transcoding(monkeypatch):
     """Call a function from another thread after ffmpeg has run and before the job commits."""
 
-    def register(function):
+    def register_function(function):
         write_video = transcoding.write_video
 
         def write_video_then_call(*arguments):
@@ -39,19 +38,20 @@ def call_during_transcoding(monkeypatch):
 
         monkeypatch.setattr(transcoding, "write_video", write_video_then_call)
 
-    return register
+    return register_function
 
 
-def get_spot_count(member):
-    return member.get("/me").json["spotCount"]
-
-
-def test_uploading_spot_is_private_and_not_counted(ana, ben, client, post_spot, media_id):
+def test_uploading_spot_is_private(ana, ben, client, post_spot, media_id):
     spot = post_spot(ana, mediaId=media_id)
 
     assert ana.get(f"/spots/{spot['id']}").json["status"] == "uploading"
     assert ben.get(f"/spots/{spot['id']}").status_code == 404
     assert client.get(spot["mediaUrl"]).status_code == 404
+
+
+def test_uploading_spot_is_not_counted(ana, post_spot, media_id):
+    post_spot(ana, mediaId=media_id)
+
     assert get_spot_count(ana) == 0
 
 
@@ -120,11 +120,10 @@ def test_spot_purged_during_the_job_leaves_nothing(
 
 
 def test_spot_of_a_hidden_author_does_not_become_live(
-    app, ana, post_spot, media_id, run_pending_jobs
+    app, ana, post_spot, media_id, run_pending_jobs, hide_user
 ):
     post_spot(ana, mediaId=media_id)
-    with app.app_context(), db.engine.begin() as connection:
-        connection.execute(update(User).values(is_hidden=True))
+    hide_user(ana)
 
     run_pending_jobs()
 
@@ -132,17 +131,25 @@ def test_spot_of_a_hidden_author_does_not_become_live(
         assert db.session.scalar(select(Spot.status)) is SpotStatus.DELETED
 
 
-def test_failed_job_deletes_the_spot_and_frees_its_key(
+def test_failed_job_deletes_the_spot(
     ana, post_spot, media_id, run_pending_jobs, monkeypatch, count_stored_media
 ):
-    key = str(uuid4())
-    spot = post_spot(ana, mediaId=media_id, idempotencyKey=key)
+    spot = post_spot(ana, mediaId=media_id)
     monkeypatch.setattr(transcoding, "TRANSCODE_TIMEOUT_SEC", 0)
 
     run_pending_jobs()
 
     assert ana.get(f"/spots/{spot['id']}").status_code == 404
     assert count_stored_media() == (0, 0)
+
+
+def test_failed_job_frees_the_key(ana, post_spot, media_id, run_pending_jobs, monkeypatch):
+    key = str(uuid4())
+    spot = post_spot(ana, mediaId=media_id, idempotencyKey=key)
+    monkeypatch.setattr(transcoding, "TRANSCODE_TIMEOUT_SEC", 0)
+
+    run_pending_jobs()
+
     assert post_spot(ana, idempotencyKey=key)["id"] != spot["id"]
 
 

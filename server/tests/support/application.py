@@ -1,6 +1,7 @@
 """Fixtures for the application, on its own database, Redis keys, SMTP port and media directory."""
 
 import shutil
+from datetime import timedelta
 from uuid import uuid4
 
 import flask_migrate
@@ -9,6 +10,7 @@ from aiosmtpd.controller import Controller
 from redis import Redis
 from sqlalchemy import select, text
 
+from benchmarks.support.services import find_free_port
 from dev.databases import create_database_if_absent, drop_database, replace_database_name
 from dev.inbox import InboxHandler
 from dev.settings import DevelopmentSettings
@@ -20,7 +22,6 @@ from hereabouts.core.queues import get_celery_app
 from hereabouts.core.storage import DirectoryStorage
 from hereabouts.settings import RateLimits
 from tests.support.clock import AdjustableClock
-from tests.support.network import find_free_port
 
 
 class InMemoryPushGateway:
@@ -100,7 +101,7 @@ def app(migrated_app, settings, integrations, smtp_server):
     smtp_server.mails.clear()
     integrations.push_gateway.tokens.clear()
     integrations.push_gateway.sends.clear()
-    integrations.clock.offset *= 0
+    integrations.clock.offset = timedelta()
 
 
 @pytest.fixture
@@ -126,10 +127,10 @@ def push_gateway(app, integrations):
 
 @pytest.fixture
 def run_task(app):
-    def run(task_name, *arguments):
+    def apply_task(task_name, *arguments):
         get_celery_app(app).tasks[task_name].apply(arguments, throw=True)
 
-    return run
+    return apply_task
 
 
 @pytest.fixture
@@ -140,8 +141,8 @@ def run_pending_jobs(app, run_task):
         with app.app_context():
             return db.session.scalar(select(PendingJob).order_by(PendingJob.republish_at))
 
-    def run():
+    def run_jobs():
         while job := get_next_job():
             run_task("core.run_job", str(job.id))
 
-    return run
+    return run_jobs

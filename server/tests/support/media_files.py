@@ -80,21 +80,26 @@ def decode_first_frame(content):
 
 @pytest.fixture
 def download_image(client):
-    def download(url):
+    def fetch_image(url):
         response = client.get(url)
         assert (response.status_code, response.mimetype) == (200, "image/jpeg")
         return Image.open(BytesIO(response.data))
 
-    return download
+    return fetch_image
 
 
 @pytest.fixture
-def count_stored_media(app, settings):
+def count_stored_media(app, list_stored_files):
     """Return the number of media rows and the number of stored files."""
 
-    def count():
+    def count_rows_and_files():
         with app.app_context():
             row_count = db.session.scalar(select(func.count(Media.id)))
-        return row_count, sum(path.is_file() for path in settings.media_directory.rglob("*"))
+        return row_count, len(list_stored_files())
 
-    return count
+    return count_rows_and_files
+
+
+@pytest.fixture
+def list_stored_files(settings):
+    return lambda: sorted(path for path in settings.media_directory.rglob("*") if path.is_file())

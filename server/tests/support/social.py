@@ -1,26 +1,16 @@
 """Helpers and fixtures for tests of follows, reactions, comments and lists."""
 
 import pytest
-from sqlalchemy import event, update
-
-from hereabouts.core.database import db
-from hereabouts.users.models import User
 
 
-def follow(member, followee):
+def follow_user(member, followee):
     response = member.post(f"/users/{followee.id}/follow")
     assert response.status_code == 204, response.json
 
 
-def block(member, blocked_member):
+def block_user(member, blocked_member):
     response = member.post(f"/users/{blocked_member.id}/block")
     assert response.status_code == 204, response.json
-
-
-def report(member, subject_type, subject_id):
-    body = {"subjectType": subject_type, "subjectId": subject_id, "reasonCode": "spam"}
-    response = member.post("/reports", json=body)
-    assert response.status_code == 201, response.json
 
 
 def send_reaction(member, spot, value):
@@ -66,36 +56,3 @@ def spot(ana, post_spot):
 @pytest.fixture
 def create_members(create_member):
     return lambda count: [create_member(f"member_{index:02}") for index in range(count)]
-
-
-@pytest.fixture
-def hide_user(app):
-    """Set only `is_hidden`, which suspension and account deletion both do first."""
-
-    def hide(member):
-        with app.app_context(), db.engine.begin() as connection:
-            connection.execute(update(User).filter_by(id=member.id).values(is_hidden=True))
-
-    return hide
-
-
-@pytest.fixture
-def count_queries(app):
-    """Return the number of SQL statements that a call of `function` executes."""
-    with app.app_context():
-        engine = db.engine
-
-    def count(function):
-        statements = []
-
-        def record_statement(_connection, _cursor, statement, *_arguments):
-            statements.append(statement)
-
-        event.listen(engine, "before_cursor_execute", record_statement)
-        try:
-            function()
-        finally:
-            event.remove(engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    return count

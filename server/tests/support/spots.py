@@ -13,25 +13,29 @@ def upload_file(member, content, file_name="capture"):
     return member.post("/media", data={"file": (BytesIO(content), file_name)})
 
 
+def get_spot_count(member):
+    return member.get("/me").json["spotCount"]
+
+
 @pytest.fixture
 def upload_photo():
     """Upload a small photo as `member` and return the response body."""
 
-    def upload(member):
+    def upload_jpeg(member):
         content = BytesIO()
         Image.new("RGB", (48, 64), "teal").save(content, "JPEG")
         response = upload_file(member, content.getvalue())
         assert response.status_code == 201, response.json
         return response.json
 
-    return upload
+    return upload_jpeg
 
 
 @pytest.fixture
 def build_spot_body(upload_photo, clock):
     """Return a valid body for `POST /spots`, with a new photo unless `mediaId` is given."""
 
-    def build(member, **fields):
+    def build_body(member, **fields):
         return {
             "idempotencyKey": str(uuid4()),
             "mediaId": fields.get("mediaId") or upload_photo(member)["id"],
@@ -42,16 +46,16 @@ def build_spot_body(upload_photo, clock):
             **fields,
         }
 
-    return build
+    return build_body
 
 
 @pytest.fixture
 def post_spot(build_spot_body):
     """Post a spot as `member` and return the response body. `fields` are in camelCase."""
 
-    def post(member, **fields):
+    def create_spot(member, **fields):
         response = member.post("/spots", json=build_spot_body(member, **fields))
         assert response.status_code == 201, response.json
         return response.json
 
-    return post
+    return create_spot

@@ -1,10 +1,10 @@
 from uuid import uuid4
 
-from tests.support.social import follow
+from tests.support.social import follow_user
 
 
 def test_profile_tells_whether_the_viewer_follows(ana, ben):
-    follow(ben, ana)
+    follow_user(ben, ana)
 
     assert ben.get(f"/users/{ana.id}").json["isFollowing"] is True
     assert ana.get(f"/users/{ben.id}").json["isFollowing"] is False

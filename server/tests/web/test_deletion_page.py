@@ -1,18 +1,16 @@
 import pytest
 
+from tests.support.members import ANA_EMAIL, read_latest_code
 from tests.support.pages import Page
-from tests.support.safety import read_latest_code
-
-ANA_EMAIL = "trail_ana@example.com"
 
 
 @pytest.fixture
 def request_code(client, inbox):
-    def request(email):
+    def send_code_request(email):
         assert client.post("/delete-account", data={"email": email}).status_code == 200
         return read_latest_code(inbox)
 
-    return request
+    return send_code_request
 
 
 @pytest.fixture

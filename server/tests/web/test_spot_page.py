@@ -5,9 +5,7 @@ from uuid import uuid4
 
 import pytest
 from PIL import Image
-from sqlalchemy import update
 
-from hereabouts.core.database import db
 from hereabouts.media.models import MediaType
 from hereabouts.spots.models import Spot, SpotStatus
 from hereabouts.users.models import User
@@ -20,15 +18,6 @@ POSTING_TIME = datetime(2027, 1, 9, 2, 42, tzinfo=UTC)
 @pytest.fixture
 def spot(ana, post_spot):
     return post_spot(ana, caption="First through the gate.", **TAJ_MAHAL)
-
-
-@pytest.fixture
-def update_rows(app):
-    def update_all(model, **values):
-        with app.app_context(), db.engine.begin() as connection:
-            connection.execute(update(model).values(**values))
-
-    return update_all
 
 
 @pytest.mark.parametrize(

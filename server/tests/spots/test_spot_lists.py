@@ -1,7 +1,8 @@
 import random
 
 from hereabouts.core.pagination import PAGE_SIZE
-from tests.support.social import fetch_ids, fetch_items, follow, report, send_reaction
+from tests.support.moderation import report_subject
+from tests.support.social import fetch_ids, fetch_items, follow_user, send_reaction
 
 
 def test_feed_is_empty_without_follows(ben, spot):
@@ -10,7 +11,7 @@ def test_feed_is_empty_without_follows(ben, spot):
 
 def test_feed_has_only_the_followees_spots_newest_first(ana, ben, cara, post_spot):
     earlier_spot = post_spot(ana)
-    follow(ben, ana)
+    follow_user(ben, ana)
     later_spot = post_spot(ana)
     post_spot(ben)
     post_spot(cara)
@@ -19,7 +20,7 @@ def test_feed_has_only_the_followees_spots_newest_first(ana, ben, cara, post_spo
 
 
 def test_unfollow_removes_the_spots(ana, ben, spot):
-    follow(ben, ana)
+    follow_user(ben, ana)
 
     ben.delete(f"/users/{ana.id}/follow")
 
@@ -27,7 +28,7 @@ def test_unfollow_removes_the_spots(ana, ben, spot):
 
 
 def test_feed_shows_the_viewers_own_reaction(ana, ben, cara, spot):
-    follow(ben, ana)
+    follow_user(ben, ana)
     send_reaction(cara, spot, "like")
     send_reaction(ben, spot, "dislike")
 
@@ -39,7 +40,7 @@ def test_feed_shows_the_viewers_own_reaction(ana, ben, cara, spot):
 def test_feed_merges_more_followees_than_a_page_holds(ana, create_members, post_spot):
     followees = create_members(PAGE_SIZE + 3)
     for followee in followees:
-        follow(ana, followee)
+        follow_user(ana, followee)
     authors = followees + followees[:1] * PAGE_SIZE
     random.Random(1).shuffle(authors)
     spot_ids = [post_spot(author)["id"] for author in authors]
@@ -48,10 +49,10 @@ def test_feed_merges_more_followees_than_a_page_holds(ana, create_members, post_
 
 
 def test_reported_spots_do_not_displace_older_ones(ana, ben, spot, create_members, post_spot):
-    follow(ben, ana)
+    follow_user(ben, ana)
     for author in create_members(PAGE_SIZE + 1):
-        follow(ben, author)
-        report(ben, "spot", post_spot(author)["id"])
+        follow_user(ben, author)
+        report_subject(ben, "spot", post_spot(author)["id"])
 
     assert fetch_ids(ben, "/feed") == [spot["id"]]
 
@@ -64,7 +65,7 @@ def test_users_spots_are_listed_newest_first(ana, ben, post_spot):
 
 
 def test_deleted_spot_leaves_the_feed_and_the_profile(ana, ben, spot):
-    follow(ben, ana)
+    follow_user(ben, ana)
 
     ana.delete(f"/spots/{spot['id']}")
 
