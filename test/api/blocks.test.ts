@@ -61,7 +61,7 @@ test("a block hides the user's profile and spots, and no other spot", () => {
   ]);
 });
 
-test('a reported comment takes its notification with it', () => {
+test('removing a reported comment removes its notification', () => {
   const comment = buildComment();
   const like = buildNotification({ id: 'like' });
   cacheItems(

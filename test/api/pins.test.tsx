@@ -8,7 +8,7 @@ import {
   useViewportPins,
 } from '../../src/api/pins';
 import { WORLD_BOUNDS } from '../../src/utils/bounds';
-import { installFakeServer } from '../fakes/server';
+import { createDeferredRoute, installFakeServer } from '../fakes/server';
 import { advanceTime } from '../support/interactions';
 import { buildPin, buildPinReply } from '../support/map';
 
@@ -21,7 +21,7 @@ const REQUEST = {
 };
 const INITIAL_REPLY = buildPinReply([buildPin(0), buildPin(1)]);
 
-/** Loads two pins. Later requests stay pending until the test calls their entry of `resolvers`. */
+/** Loads two pins. Later requests stay pending until the test calls `sendReply`. */
 async function renderPins() {
   const server = installFakeServer({ 'GET /spots': INITIAL_REPLY });
   const queryClient = new QueryClient();
@@ -35,10 +35,9 @@ async function renderPins() {
     },
   );
   await advanceTime(10);
-  const resolvers = [];
-  server.routes['GET /spots'] = () =>
-    new Promise(resolve => resolvers.push(resolve));
-  return { queryClient, resolvers, result };
+  const { handler, sendReply } = createDeferredRoute();
+  server.routes['GET /spots'] = handler;
+  return { queryClient, sendReply, result };
 }
 
 test('addPin shows the new spot first, before any response', async () => {
@@ -59,25 +58,25 @@ test('removePin removes the spot before any response', async () => {
   expect(result.current).toEqual(['spot-1']);
 });
 
-test('a response that was under way does not restore a removed pin', async () => {
-  const { queryClient, resolvers, result } = await renderPins();
+test('the response to an earlier request does not restore a removed pin', async () => {
+  const { queryClient, sendReply, result } = await renderPins();
   await advanceTime(30_000);
 
   act(() => removePin(queryClient, 'spot-0'));
-  resolvers[0](INITIAL_REPLY);
+  await sendReply(INITIAL_REPLY);
   await advanceTime(10);
 
   expect(result.current).toEqual(['spot-1']);
 });
 
 test('resetPins shows no pin until the reload answers', async () => {
-  const { queryClient, resolvers, result } = await renderPins();
+  const { queryClient, sendReply, result } = await renderPins();
 
   act(() => resetPins(queryClient));
   await advanceTime(10);
   expect(result.current).toEqual([]);
 
-  resolvers[0](buildPinReply([buildPin(1)]));
+  await sendReply(buildPinReply([buildPin(1)]));
   await advanceTime(10);
   expect(result.current).toEqual(['spot-1']);
 });

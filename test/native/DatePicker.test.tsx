@@ -3,19 +3,28 @@ import { DatePicker } from '../../src/native/DatePicker';
 
 jest.mock('react-native-date-picker', () => 'NativeDatePicker');
 
-test('the inline picker reports the chosen day', () => {
-  const date = new Date(2026, 2, 8);
-  const onChange = jest.fn();
+const DATE = new Date(2026, 2, 8);
+
+function renderPicker(onChange = jest.fn()) {
   render(
     <DatePicker
-      date={date}
-      maximumDate={date}
+      date={DATE}
+      maximumDate={DATE}
       colorScheme="dark"
       onChange={onChange}
     />,
   );
-  const { props } = screen.UNSAFE_getByType('NativeDatePicker');
-  props.onDateChange(date);
-  expect(props).toMatchObject({ mode: 'date', theme: 'dark' });
-  expect(onChange).toHaveBeenCalledWith(date);
+  return screen.UNSAFE_getByType('NativeDatePicker').props;
+}
+
+test('the picker shows dates in the given colour scheme', () => {
+  expect(renderPicker()).toMatchObject({ mode: 'date', theme: 'dark' });
+});
+
+test('the picker reports the chosen day', () => {
+  const onChange = jest.fn();
+
+  renderPicker(onChange).onDateChange(DATE);
+
+  expect(onChange).toHaveBeenCalledWith(DATE);
 });

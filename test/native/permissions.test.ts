@@ -24,6 +24,13 @@ test('a refused request is denied even if Android would prompt again', async () 
   jest.replaceProperty(Platform, 'OS', 'android');
   Permissions.request.mockResolvedValueOnce('denied');
   expect(await permissions.request('microphone')).toBe('denied');
+});
+
+test('the microphone permission is RECORD_AUDIO on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await permissions.request('microphone');
+
   expect(Permissions.request).toHaveBeenLastCalledWith(
     'android.permission.RECORD_AUDIO',
   );

@@ -34,16 +34,27 @@ test.each([
   expect(createSocialSignIn(settings).providers).toEqual(expected);
 });
 
-test('Google returns its ID token and keeps no session', async () => {
-  GoogleSignin.signIn.mockResolvedValue({
-    type: 'success',
-    data: { idToken: 'token' },
+describe('a successful Google sign-in', () => {
+  beforeEach(() => {
+    GoogleSignin.signOut.mockClear();
+    GoogleSignin.signIn.mockResolvedValue({
+      type: 'success',
+      data: { idToken: 'token' },
+    });
   });
-  expect(await signIn('google')).toEqual({
-    provider: 'google',
-    idToken: 'token',
+
+  test('returns the ID token', async () => {
+    expect(await signIn('google')).toEqual({
+      provider: 'google',
+      idToken: 'token',
+    });
   });
-  expect(GoogleSignin.signOut).toHaveBeenCalled();
+
+  test('keeps no Google session', async () => {
+    await signIn('google');
+
+    expect(GoogleSignin.signOut).toHaveBeenCalled();
+  });
 });
 
 test('a cancelled Google sign-in resolves to null', async () => {

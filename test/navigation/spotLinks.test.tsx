@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../fakes/device';
+import { buildPageReply } from '../fakes/server';
 import { buildOwnUser, buildSpot, SPOT_ID } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 
 const spot = buildSpot();
 const routes = {
   [`GET /spots/${SPOT_ID}`]: { data: spot },
-  [`GET /spots/${SPOT_ID}/comments`]: { data: { items: [], nextCursor: null } },
+  [`GET /spots/${SPOT_ID}/comments`]: buildPageReply([]),
   'POST /auth/code': { status: 204 },
   'POST /auth/verify': { data: { token: 'new-token', user: buildOwnUser() } },
 };

@@ -2,7 +2,7 @@ import { setApiCredentials } from '../../src/api/client';
 import { loadStore } from '../../src/store/store';
 import { UploadQueue } from '../../src/uploads/UploadQueue';
 import { createFakeDisk, toUploadResponse } from '../fakes/files';
-import { installFakeServer } from '../fakes/server';
+import { installFakeServer, NETWORK_FAILURE } from '../fakes/server';
 import { createFakeSpotBackend } from '../fakes/spotBackend';
 import { createFakeStorage } from '../fakes/storage';
 import { OWN_USER_ID } from './builders';
@@ -86,6 +86,14 @@ export function createQueueFixture() {
     listUploads: () => fixture.store.getState().uploadQueue.uploads,
     listPostedKeys: () => backend.spots.map(spot => spot.idempotencyKey),
 
+    /** The server creates the next spot, but its response does not arrive. */
+    loseNextCreationResponse() {
+      createSpot.mockImplementationOnce(request => {
+        backend.createSpot(request);
+        return NETWORK_FAILURE;
+      });
+    },
+
     /** Fails the next `count` uploads with a reply of the fake server. */
     failUploads(reply, count = 1) {
       for (let index = 0; index < count; index++) {
@@ -95,5 +103,13 @@ export function createQueueFixture() {
       }
     },
   };
+  return fixture;
+}
+
+/** Installs new fake timers, which drops those of the previous test's queue. */
+export async function launchQueueFixture() {
+  jest.useFakeTimers();
+  const fixture = createQueueFixture();
+  await fixture.launchApp();
   return fixture;
 }

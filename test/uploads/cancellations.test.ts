@@ -1,24 +1,16 @@
 import { NETWORK_FAILURE } from '../fakes/server';
 import { OTHER_USER_ID } from '../support/builders';
-import { advanceTime, createQueueFixture } from '../support/uploadQueue';
+import { advanceTime, launchQueueFixture } from '../support/uploadQueue';
 
 const CANCELLATION_ROUTE = 'DELETE /spot-creations/a';
 
 let fixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  fixture = createQueueFixture();
-  await fixture.launchApp();
-  // The server creates the spot, and its response is lost.
-  fixture.createSpot.mockImplementationOnce(request => {
-    fixture.backend.createSpot(request);
-    return NETWORK_FAILURE;
-  });
+  fixture = await launchQueueFixture();
+  fixture.loseNextCreationResponse();
   await fixture.postCapture('a');
 });
-
-afterEach(() => fixture.queue.stop());
 
 async function discardWithoutNetwork() {
   const { routes } = fixture.server;

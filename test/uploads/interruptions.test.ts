@@ -6,6 +6,7 @@ import { advanceTime, createQueueFixture } from '../support/uploadQueue';
 const SEED = 20260307;
 const MAX_RETRY_DELAY_MS = 120_000;
 const MAX_ROUND_COUNT = 100;
+const FAULT_STEP_COUNT = 24;
 
 const REFUSALS = {
   request_lost: NETWORK_FAILURE,
@@ -25,7 +26,7 @@ const FAULTS = [
 ];
 
 /**
- * Every disk, storage and network call is a step, and `faults[n]` strikes step n.
+ * Every disk, storage and network call is a step, and `faults[n]` is injected at step n.
  * A step of a killed process never settles.
  */
 function createInterruptedPhone(faults) {
@@ -65,7 +66,7 @@ function createInterruptedPhone(faults) {
   function launchApp(keys) {
     const appProcess = { isRunning: true };
     currentProcess = appProcess;
-    const wrapLocal = operation =>
+    const wrapLocalOperation = operation =>
       createStep(appProcess, (_fault, ...args) => operation(...args));
     const wrapRoute = handler =>
       createStep(appProcess, (fault, request) =>
@@ -81,8 +82,8 @@ function createInterruptedPhone(faults) {
     }
     const files = {
       ...disk.files,
-      persist: wrapLocal(disk.files.persist),
-      remove: wrapLocal(disk.files.remove),
+      persist: wrapLocalOperation(disk.files.persist),
+      remove: wrapLocalOperation(disk.files.remove),
       upload: createStep(appProcess, (fault, request) =>
         fault === 'stall'
           ? stallUpload(request)
@@ -92,10 +93,12 @@ function createInterruptedPhone(faults) {
       ),
     };
     return fixture.launchApp({
-      storage: { ...storage, setItem: wrapLocal(storage.setItem) },
+      storage: { ...storage, setItem: wrapLocalOperation(storage.setItem) },
       services: {
         files,
-        compression: { resizePhoto: wrapLocal(disk.compression.resizePhoto) },
+        compression: {
+          resizePhoto: wrapLocalOperation(disk.compression.resizePhoto),
+        },
       },
     });
   }
@@ -148,7 +151,7 @@ async function expectEachCapturePostedOnce({ keys, faults, initialStatus }) {
 beforeEach(() => jest.useFakeTimers());
 
 test.each(FAULTS)('one %s fault at any step leaves one spot', async fault => {
-  for (let stepIndex = 0; stepIndex < 24; stepIndex++) {
+  for (let stepIndex = 0; stepIndex < FAULT_STEP_COUNT; stepIndex++) {
     await expectEachCapturePostedOnce({
       keys: ['a'],
       faults: { [stepIndex]: fault },

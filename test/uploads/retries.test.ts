@@ -1,6 +1,6 @@
 import { stallUpload, toUploadResponse } from '../fakes/files';
 import { buildErrorReply, NETWORK_FAILURE } from '../fakes/server';
-import { advanceTime, createQueueFixture } from '../support/uploadQueue';
+import { advanceTime, launchQueueFixture } from '../support/uploadQueue';
 
 const SERVER_ERROR = buildErrorReply(500, 'internal_error');
 const UNAVAILABLE = buildErrorReply(503, 'service_unavailable');
@@ -9,12 +9,8 @@ const UNREADABLE = buildErrorReply(422, 'media_unreadable');
 let fixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  fixture = createQueueFixture();
-  await fixture.launchApp();
+  fixture = await launchQueueFixture();
 });
-
-afterEach(() => fixture.queue.stop());
 
 test('the delay between attempts doubles', async () => {
   fixture.failUploads(NETWORK_FAILURE, 2);
@@ -49,18 +45,26 @@ test('a 429 waits for Retry-After', async () => {
   expect(fixture.listPostedKeys()).toEqual(['a']);
 });
 
-test('a refusal waits for the user and does not block later captures', async () => {
+test('a refusal waits for the user, also after a restart', async () => {
   fixture.failUploads(UNREADABLE);
   await fixture.postCapture('a');
-  await fixture.postCapture('b');
 
   await fixture.launchApp();
   await advanceTime(300_000);
 
-  expect(fixture.listPostedKeys()).toEqual(['b']);
+  expect(fixture.listPostedKeys()).toEqual([]);
   expect(fixture.listUploads()).toMatchObject([
     { state: 'failed', errorCode: 'media_unreadable' },
   ]);
+});
+
+test('a refusal does not block later captures', async () => {
+  fixture.failUploads(UNREADABLE);
+  await fixture.postCapture('a');
+
+  await fixture.postCapture('b');
+
+  expect(fixture.listPostedKeys()).toEqual(['b']);
 });
 
 test('the third 500 in a row waits for the user', async () => {
@@ -109,10 +113,7 @@ test('a 401 ends the session and keeps the capture for the next sign-in', async 
 });
 
 test('a lost response to POST /spots leads to one spot and one upload', async () => {
-  fixture.createSpot.mockImplementationOnce(request => {
-    fixture.backend.createSpot(request);
-    return NETWORK_FAILURE;
-  });
+  fixture.loseNextCreationResponse();
   await fixture.postCapture('a');
 
   await advanceTime(2000);

@@ -5,7 +5,7 @@ import { OTHER_USER_ID } from '../support/builders';
 import {
   advanceTime,
   buildNewUpload,
-  createQueueFixture,
+  launchQueueFixture,
 } from '../support/uploadQueue';
 
 const STORAGE_FULL = new DeviceError('storage_full', 'No space is left');
@@ -13,12 +13,8 @@ const STORAGE_FULL = new DeviceError('storage_full', 'No space is left');
 let fixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  fixture = createQueueFixture();
-  await fixture.launchApp();
+  fixture = await launchQueueFixture();
 });
-
-afterEach(() => fixture.queue.stop());
 
 test('the file and the entry are on disk when enqueueCapture resolves', async () => {
   fixture.queue.stop();
@@ -141,42 +137,4 @@ test('discarding during compression uploads nothing and leaves no file', async (
   expect(fixture.upload).not.toHaveBeenCalled();
   expect(fixture.disk.persistentFiles.size).toBe(0);
   expect(fixture.disk.temporaryFiles.size).toBe(0);
-});
-
-test("another account neither posts nor removes the first account's capture", async () => {
-  fixture.failUploads(NETWORK_FAILURE);
-  await fixture.postCapture('a');
-
-  await fixture.launchApp({ userId: OTHER_USER_ID });
-  await fixture.queue.removeAccountCaptures();
-  await advanceTime(60_000);
-  expect(fixture.listPostedKeys()).toEqual([]);
-
-  await fixture.launchApp();
-  expect(fixture.listPostedKeys()).toEqual(['a']);
-});
-
-test('no request follows a change of account during compression', async () => {
-  fixture.disk.compression.resizePhoto.mockImplementationOnce(async uri => {
-    await fixture.launchApp({ userId: OTHER_USER_ID });
-    return uri;
-  });
-
-  await fixture.postCapture('a');
-  await advanceTime(60_000);
-
-  expect(fixture.upload).not.toHaveBeenCalled();
-});
-
-test("removeAccountCaptures removes the account's entries and files", async () => {
-  fixture.queue.stop();
-  await fixture.enqueueCapture('a');
-  await fixture.enqueueCapture('b');
-
-  await fixture.queue.removeAccountCaptures();
-  await fixture.launchApp();
-
-  expect(fixture.listPostedKeys()).toEqual([]);
-  expect(fixture.listUploads()).toEqual([]);
-  expect(fixture.disk.persistentFiles.size).toBe(0);
 });

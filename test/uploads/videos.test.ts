@@ -1,17 +1,13 @@
 import { NETWORK_FAILURE } from '../fakes/server';
-import { advanceTime, createQueueFixture } from '../support/uploadQueue';
+import { advanceTime, launchQueueFixture } from '../support/uploadQueue';
 
 const VIDEO = { mediaType: 'video' };
 
 let fixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  fixture = createQueueFixture();
-  await fixture.launchApp();
+  fixture = await launchQueueFixture();
 });
-
-afterEach(() => fixture.queue.stop());
 
 test('a video is compressed once, however often its upload fails', async () => {
   fixture.failUploads(NETWORK_FAILURE);

@@ -4,16 +4,21 @@ import { canZoomSeparate, clusterPins } from '../../src/utils/clustering';
 const BOUNDS = { west: -1, south: -1, east: 1, north: 1 };
 const OPTIONS = { seed: 1, numRuns: 60 };
 
-const drawDegrees = fc.integer({ min: -1e6, max: 1e6 }).map(n => n / 1e6);
-const drawPins = fc.array(fc.record({ lat: drawDegrees, lng: drawDegrees }), {
-  maxLength: 500,
-  size: 'max',
-});
-const drawZoom = fc.integer({ min: 0, max: 220 }).map(tenths => tenths / 10);
+const degreesArbitrary = fc.integer({ min: -1e6, max: 1e6 }).map(n => n / 1e6);
+const pinsArbitrary = fc.array(
+  fc.record({ lat: degreesArbitrary, lng: degreesArbitrary }),
+  {
+    maxLength: 500,
+    size: 'max',
+  },
+);
+const zoomArbitrary = fc
+  .integer({ min: 0, max: 220 })
+  .map(tenths => tenths / 10);
 
 test('every pin in view is in exactly one cluster', () => {
   fc.assert(
-    fc.property(drawPins, drawZoom, (pins, zoom) => {
+    fc.property(pinsArbitrary, zoomArbitrary, (pins, zoom) => {
       const clusteredPins = clusterPins(pins, BOUNDS, zoom).flat();
 
       expect(clusteredPins).toHaveLength(pins.length);
@@ -25,7 +30,7 @@ test('every pin in view is in exactly one cluster', () => {
 
 test('there are fewer than 100 clusters', () => {
   fc.assert(
-    fc.property(drawPins, drawZoom, (pins, zoom) => {
+    fc.property(pinsArbitrary, zoomArbitrary, (pins, zoom) => {
       expect(clusterPins(pins, BOUNDS, zoom).length).toBeLessThan(100);
     }),
     OPTIONS,

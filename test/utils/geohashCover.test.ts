@@ -5,29 +5,35 @@ import { computeGeohashCover } from '../../src/utils/geohashCover';
 
 const OPTIONS = { seed: 1, numRuns: 2000 };
 
-const drawDouble = (min, max) => fc.double({ min, max, noNaN: true });
-const drawFraction = fc.oneof(
+const createDoubleArbitrary = (min, max) =>
+  fc.double({ min, max, noNaN: true });
+const fractionArbitrary = fc.oneof(
   fc.constantFrom(0, 1),
   fc.integer({ min: 0, max: 1e6 }).map(value => value / 1e6),
 );
 
 /** Includes the limits and the borders of cells. */
-const drawDegrees = limit =>
+const createDegreesArbitrary = limit =>
   fc.oneof(
-    drawDouble(-limit, limit),
-    drawFraction.map(fraction => limit * (2 * fraction - 1)),
+    createDoubleArbitrary(-limit, limit),
+    fractionArbitrary.map(fraction => limit * (2 * fraction - 1)),
     fc.integer({ min: -64, max: 64 }).map(step => (limit * step) / 64),
   );
 
-const drawSpan = limit =>
+const createSpanArbitrary = limit =>
   fc
-    .tuple(drawFraction, fc.integer({ min: 0, max: 18 }))
+    .tuple(fractionArbitrary, fc.integer({ min: 0, max: 18 }))
     .map(([fraction, zoom]) => (limit * fraction) / 2 ** zoom);
 
 const wrapLongitude = lng => (lng > 180 ? lng - 360 : lng);
 
-const drawViewport = fc
-  .tuple(drawDegrees(180), drawDegrees(90), drawSpan(359.9), drawSpan(180))
+const viewportArbitrary = fc
+  .tuple(
+    createDegreesArbitrary(180),
+    createDegreesArbitrary(90),
+    createSpanArbitrary(359.9),
+    createSpanArbitrary(180),
+  )
   .map(([west, south, width, height]) => ({
     width,
     bounds: {
@@ -40,24 +46,29 @@ const drawViewport = fc
 
 test('the cover contains every point of any viewport', () => {
   fc.assert(
-    fc.property(drawViewport, drawFraction, drawFraction, (viewport, x, y) => {
-      const { west, south, north } = viewport.bounds;
-      const geohash = ngeohash.encode(
-        Math.min(north, south + y * (north - south)),
-        wrapLongitude(west + x * viewport.width),
-      );
+    fc.property(
+      viewportArbitrary,
+      fractionArbitrary,
+      fractionArbitrary,
+      (viewport, x, y) => {
+        const { west, south, north } = viewport.bounds;
+        const geohash = ngeohash.encode(
+          Math.min(north, south + y * (north - south)),
+          wrapLongitude(west + x * viewport.width),
+        );
 
-      const cover = computeGeohashCover(viewport.bounds);
+        const cover = computeGeohashCover(viewport.bounds);
 
-      expect(cover.some(cell => geohash.startsWith(cell))).toBe(true);
-    }),
+        expect(cover.some(cell => geohash.startsWith(cell))).toBe(true);
+      },
+    ),
     OPTIONS,
   );
 });
 
 test('the cover has at most 32 cells of one precision from 1 to 6', () => {
   fc.assert(
-    fc.property(drawViewport, ({ bounds }) => {
+    fc.property(viewportArbitrary, ({ bounds }) => {
       const cover = computeGeohashCover(bounds);
 
       expect(cover.length).toBeLessThanOrEqual(32);

@@ -22,7 +22,7 @@ test('the stack loses the private value and keeps its frames', () => {
   );
 });
 
-test("an error's other properties are left behind", () => {
+test("an error's other properties are omitted", () => {
   const error = Object.assign(new Error('failed'), { config: { token: 'x' } });
 
   expect(redactError(error)).not.toHaveProperty('config');

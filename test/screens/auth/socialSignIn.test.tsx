@@ -43,13 +43,20 @@ test('only a configured provider gets a button', async () => {
   expect(screen.queryByRole('button', { name: /Apple/ })).toBeNull();
 });
 
-test('the whole credential goes to the server, and a new user goes to setup', async () => {
+test('the whole credential goes to the server', async () => {
   const { server } = await renderSignIn();
 
   await pressButton('Continue with Apple');
 
-  await screen.findByText('Set up your profile');
   expect(server.getRequests('POST /auth/social')[0].body).toEqual(CREDENTIAL);
+});
+
+test('a new user goes to setup', async () => {
+  await renderSignIn();
+
+  await pressButton('Continue with Apple');
+
+  expect(await screen.findByText('Set up your profile')).toBeVisible();
 });
 
 test('cancelling sends nothing and shows no error', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSpotLink } from '../../../src/utils/links';
+import { buildPageReply } from '../../fakes/server';
 import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
 import { advanceTime, pressButton } from '../../support/interactions';
 import {
@@ -12,13 +13,11 @@ import {
 
 jest.useFakeTimers();
 
-const EMPTY_PAGE = { data: { items: [], nextCursor: null } };
-
 async function showSpotOnMap(spot, chipName) {
   const app = await renderMap(undefined, {
     routes: {
       [`GET /spots/${SPOT_ID}`]: { data: spot },
-      [`GET /spots/${SPOT_ID}/comments`]: EMPTY_PAGE,
+      [`GET /spots/${SPOT_ID}/comments`]: buildPageReply([]),
     },
   });
   pressChip(chipName);
@@ -31,7 +30,7 @@ async function showSpotOnMap(spot, chipName) {
 
 async function showOwnSpots(pins) {
   const app = await renderMap(buildPinReply(pins), {
-    routes: { [`GET /users/${OWN_USER_ID}/spots`]: EMPTY_PAGE },
+    routes: { [`GET /users/${OWN_USER_ID}/spots`]: buildPageReply([]) },
   });
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
   await advanceTime(500);

@@ -58,24 +58,32 @@ test('a waiting capture is attempted on return to the foreground', async () => {
   expect(backend.spots).toHaveLength(1);
 });
 
-test('the list names the cause of a refusal, and Retry posts the capture', async () => {
-  const { backend, disk } = await renderPreview();
-  const restoreUploads = replyToUploads(disk, TOO_LARGE);
+/** Ends on the list of captures. */
+async function renderRefusedCapture() {
+  const fixture = await renderPreview();
+  const restoreUploads = replyToUploads(fixture.disk, TOO_LARGE);
   await postFirstSpot();
   await pressButton(/1 spot didn't post/);
-  expect(screen.getByText("It's over the 25 MB limit.")).toBeVisible();
+  return { ...fixture, restoreUploads };
+}
 
+test('the list names the cause of a refusal', async () => {
+  await renderRefusedCapture();
+
+  expect(screen.getByText("It's over the 25 MB limit.")).toBeVisible();
+});
+
+test('Retry posts a refused capture', async () => {
+  const { backend, restoreUploads } = await renderRefusedCapture();
   restoreUploads();
+
   await pressButton('Retry');
 
   expect(backend.spots).toHaveLength(1);
 });
 
 test('Discard removes the file only after confirmation', async () => {
-  const { disk } = await renderPreview();
-  replyToUploads(disk, TOO_LARGE);
-  await postFirstSpot();
-  await pressButton(/1 spot didn't post/);
+  const { disk } = await renderRefusedCapture();
 
   await pressButton('Discard');
   expect(disk.persistentFiles.size).toBe(1);

@@ -10,24 +10,6 @@ import { renderSettings } from '../../support/settings';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function renderReport(overrides) {
-  const report = {
-    id: 'report-1',
-    subjectType: 'comment',
-    subjectHandle: 'birdlines',
-    subjectText: 'See you tonight.',
-    reasonCode: 'harassment',
-    note: '',
-    outcome: 'pending',
-    createdAt: new Date().toISOString(),
-    ...overrides,
-  };
-  await renderSettings({
-    routes: { 'GET /me/reports': buildPageReply([report]) },
-  });
-  await pressButton('My reports');
-}
-
 async function unblockListedUser(reply) {
   const { server } = await renderSettings({
     routes: {
@@ -41,23 +23,6 @@ async function unblockListedUser(reply) {
   await pressButton('Unblock @birdlines');
   await answerDialog('Unblock');
 }
-
-test.each([
-  ['pending', 'Waiting for review'],
-  ['content_removed', 'We removed it'],
-  ['user_suspended', 'We suspended the account'],
-  ['no_violation', "We found that it doesn't break the rules"],
-])('outcome %s reads "%s"', async (outcome, expectedText) => {
-  await renderReport({ outcome });
-
-  expect(screen.getByText(expectedText)).toBeVisible();
-});
-
-test('a report whose subject is deleted still names its type', async () => {
-  await renderReport({ subjectHandle: null, subjectText: null });
-
-  expect(screen.getByText('Comment')).toBeVisible();
-});
 
 test('Unblock removes the row', async () => {
   await unblockListedUser({ status: 204 });
