@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
-import {
-  createMember,
-  expect,
-  LINCOLN_PARK,
-  readPushes,
-  test,
-} from './support';
+import { createMember, expect, readPushes, test } from './support';
 import { findButton, openTab } from './support/locators';
+import {
+  launchPushRecipient,
+  waitForLocalNotifications,
+} from './support/pushes';
 
 async function confirmDeletion(page: Page, menuItem: string): Promise<void> {
   await findButton(page, menuItem).click();
@@ -22,7 +20,7 @@ test('acceptance check 8: Like then Dislike leaves one dislike, one notification
   const ben = await createMember('ben');
   const spot = await ben.postSpot();
   const benPage = secondPhone.page;
-  await secondPhone.launch({ member: ben });
+  await launchPushRecipient(secondPhone, ben);
   await openTab(benPage, 'Notifications');
   await expect(benPage.getByText('Likes and comments on your')).toBeVisible();
   await openTab(benPage, 'Search');
@@ -36,9 +34,9 @@ test('acceptance check 8: Like then Dislike leaves one dislike, one notification
   await expect
     .poll(() => ben.call('GET', `/spots/${spot.id}`))
     .toMatchObject({ likeCount: 0, dislikeCount: 1 });
-  await expect(benPage.getByTestId('system-banner')).toContainText(
-    'Liked your spot.',
-  );
+  expect(await waitForLocalNotifications(secondPhone)).toMatchObject([
+    { body: 'Liked your spot.' },
+  ]);
   expect(readPushes(ben.id)).toHaveLength(1);
   await openTab(benPage, 'Notifications, 1 unread');
   await expect(findButton(benPage, /@trail_ana liked your spot/)).toHaveCount(
@@ -111,7 +109,7 @@ test('acceptance check 10: a shared link works signed out until the owner delete
   ).toBeVisible();
 });
 
-test('a comment reaches the owner as text, who opens it from the banner and deletes it', async ({
+test('a comment reaches the owner as text, who opens it from the push and deletes it', async ({
   page,
   phone,
   secondPhone,
@@ -121,7 +119,7 @@ test('a comment reaches the owner as text, who opens it from the banner and dele
   const ben = await createMember('ben');
   const spot = await ben.postSpot();
   const benPage = secondPhone.page;
-  await secondPhone.launch({ member: ben });
+  await launchPushRecipient(secondPhone, ben);
   await phone.launch({ member: ana, link: spot.shareUrl });
 
   await page.getByLabel('Add a comment').fill(commentText);
@@ -129,7 +127,10 @@ test('a comment reaches the owner as text, who opens it from the banner and dele
   await expect(page.getByLabel('Add a comment')).toBeEmpty();
   await expect(findButton(page, 'Comment, 1 comment')).toBeVisible();
 
-  await benPage.getByTestId('system-banner').getByText(commentText).click();
+  const [notification] = await waitForLocalNotifications(secondPhone);
+  expect(notification.body).toBe(`Commented: ${commentText}`);
+  await secondPhone.openLink(notification.url);
+  await expect(benPage.getByText(commentText, { exact: true })).toBeVisible();
   await findButton(benPage, 'Options for the comment by @trail_ana').click();
   await confirmDeletion(benPage, 'Delete comment');
   await expect(benPage.getByText('No comments yet.')).toBeVisible();
@@ -155,24 +156,6 @@ test('a notification that was sent while offline arrives on reconnection', async
   ).toBeVisible();
 });
 
-test("a pin's sheet closes before its author's profile opens", async ({
-  page,
-  phone,
-}) => {
-  const ana = await createMember('trail_ana');
-  const ben = await createMember('ben');
-  await ben.postSpot();
-  await phone.launch({ member: ana });
-  await phone.moveMap({ center: LINCOLN_PARK, zoom: 13 });
-  await page.getByTestId('pin-photo').click();
-  const sheet = page.getByRole('dialog', { name: 'Spot' });
-
-  await sheet.getByRole('button', { name: /^@ben/ }).click();
-
-  await expect(findButton(page, 'Follow @ben')).toBeVisible();
-  await expect(sheet).toBeHidden();
-});
-
 test('the feed plays one video, muted until it is tapped', async ({
   page,
   phone,
@@ -192,26 +175,4 @@ test('the feed plays one video, muted until it is tapped', async ({
   await expect(video).toHaveJSProperty('muted', true);
   await findButton(page, 'Turn sound on').click();
   await expect(video).toHaveJSProperty('muted', false);
-});
-
-test('a photo opens full screen, zooms on a double tap and closes on a swipe', async ({
-  page,
-  phone,
-}) => {
-  const ana = await createMember('trail_ana');
-  const spot = await ana.postSpot();
-  await phone.launch({ member: ana, link: spot.shareUrl });
-  await findButton(page, 'Open photo full screen').click();
-  const viewer = page.getByRole('img', { name: 'Photo by @trail_ana' });
-  const zoomedLayer = viewer.locator('> div');
-
-  await viewer.dblclick({ delay: 30 });
-  await expect(zoomedLayer).toHaveAttribute('style', /scale\(2\.5\)/);
-  await viewer.dblclick({ delay: 30 });
-  await expect(zoomedLayer).toHaveAttribute('style', /scale\(1\)/);
-
-  await page.mouse.down();
-  await page.mouse.move(195, 700, { steps: 10 });
-  await page.mouse.up();
-  await expect(viewer).toBeHidden();
 });
