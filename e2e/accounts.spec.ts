@@ -1,5 +1,8 @@
-import { createMember, expect, queryDatabase, test } from './support';
+import { createMember, expect, queryDatabase, readMail, test } from './support';
+import { findButton, openTab } from './support/locators';
+import { findEmptyMapMessage } from './support/map';
 import { signInWithCode, submitProfile } from './support/onboarding';
+import { openSettings, signOut } from './support/settings';
 
 test('acceptance check 1: completing setup on a fresh install opens the empty map', async ({
   page,
@@ -10,9 +13,7 @@ test('acceptance check 1: completing setup on a fresh install opens the empty ma
   await signInWithCode(page, 'ana@example.com');
   await submitProfile(page, 'trail_ana');
 
-  await expect(
-    page.getByText('No spots here in this time range.'),
-  ).toBeVisible();
+  await expect(findEmptyMapMessage(page)).toBeVisible();
 });
 
 test('acceptance check 12: the handle "Trail_Ana" is rejected as taken', async ({
@@ -58,13 +59,64 @@ test('a call without an answer times out and can be retried', async ({
 }) => {
   await phone.launch({ device: { network: 'unresponsive' } });
   await page.getByLabel('E-mail address').fill('ana@example.com');
-  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await findButton(page, 'Send me a code').click();
   await expect(page.getByText('That took too long.')).toBeVisible({
     timeout: 25_000,
   });
 
   await phone.setDevice({ network: 'online' });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await findButton(page, 'Retry').click();
 
   await expect(page.getByText('Check your e-mail')).toBeVisible();
+});
+
+test('Google creates an account, and Apple reaches it through the same address', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({ device: { socialEmail: 'ana@example.com' } });
+  await findButton(page, 'Continue with Google').click();
+  await submitProfile(page, 'trail_ana');
+  await signOut(page);
+
+  await findButton(page, 'Continue with Apple').click();
+
+  await openTab(page, 'Profile');
+  await expect(page.getByText('@trail_ana').first()).toBeVisible();
+});
+
+test('Download my data e-mails a link to a ZIP file', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  await phone.launch({ member: ana });
+  await openSettings(page, 'Download my data');
+
+  await findButton(page, 'E-mail me a link').click();
+
+  const findLink = () =>
+    readMail(ana.email)
+      .at(-1)
+      ?.body.match(/http\S+\/exports\/\S+/)?.[0] ?? '';
+  await expect.poll(findLink).not.toBe('');
+  const response = await fetch(findLink());
+  expect(response.headers.get('content-type')).toBe('application/zip');
+});
+
+test('a profile photo from the camera is saved', async ({ page, phone }) => {
+  const ana = await createMember('trail_ana');
+  await phone.launch({ member: ana });
+  await openTab(page, 'Profile');
+  await findButton(page, 'Edit profile').click();
+
+  await findButton(page, 'Take a profile photo').click();
+  await findButton(page, 'Take photo').click();
+  await findButton(page, 'Change profile photo').waitFor();
+  await findButton(page, 'Save').click();
+
+  await expect(findButton(page, 'Edit profile')).toBeVisible();
+  expect(await ana.call('GET', '/me')).toMatchObject({
+    photoUrl: expect.stringContaining('/media/'),
+  });
 });

@@ -1,4 +1,4 @@
-import type { Schemas } from '../src/api/types';
+import { execFileSync } from 'node:child_process';
 import {
   API_URL,
   createMember,
@@ -6,6 +6,7 @@ import {
   LINCOLN_PARK,
   test,
   type Member,
+  type Phone,
 } from './support';
 import {
   holdShutter,
@@ -14,18 +15,27 @@ import {
   takePhoto,
 } from './support/capture';
 import { findButton } from './support/locators';
+import { findEmptyMapMessage } from './support/map';
+import { signInWithCode } from './support/onboarding';
+import { signOut } from './support/settings';
 
 const ORANGE = 'rgb(255, 122, 61)';
 const PURPLE = 'rgb(139, 92, 246)';
 const EVANSTON = { lat: 42.0974, lng: -87.6833 };
 
-async function listSpots(member: Member): Promise<Schemas['Spot'][]> {
-  const route = `/users/${member.id}/spots`;
-  return (await member.call<Schemas['SpotPage']>('GET', route)).items;
+/** Launches the app in airplane mode as a new member, who posts one photo. */
+async function postPhotoOffline(phone: Phone): Promise<Member> {
+  const member = await createMember('trail_ana');
+  await phone.launch({ member, device: { network: 'offline' } });
+  await takePhoto(phone.page);
+  await postFirstSpot(phone.page);
+  return member;
 }
 
-async function fetchSpotCount(member: Member): Promise<number> {
-  return (await member.call<Schemas['OwnUser']>('GET', '/me')).spotCount;
+function listStreamTypes(mediaUrl: string): string[] {
+  const options = '-v error -show_entries stream=codec_type -of json';
+  const output = execFileSync('ffprobe', [...options.split(' '), mediaUrl]);
+  return JSON.parse(String(output)).streams.map(stream => stream.codec_type);
 }
 
 function listBackgroundColors(pin: Element): string[] {
@@ -67,10 +77,10 @@ test('acceptance check 3: a posted photo is an orange pin at the device position
   const mapState = await phone.getMapState();
   expect(mapState?.center.lat).toBeCloseTo(LINCOLN_PARK.lat, 3);
   expect(mapState?.center.lng).toBeCloseTo(LINCOLN_PARK.lng, 3);
-  expect(await listSpots(member)).toMatchObject([
+  expect(await member.listSpots()).toMatchObject([
     { ...LINCOLN_PARK, caption: 'Last of the snow.', mediaType: 'photo' },
   ]);
-  expect(await fetchSpotCount(member)).toBe(1);
+  expect(await member.fetchSpotCount()).toBe(1);
 });
 
 test('acceptance check 4: a 20 s hold posts a compressed clip of at most 15 s as a purple pin', async ({
@@ -91,25 +101,22 @@ test('acceptance check 4: a 20 s hold posts a compressed clip of at most 15 s as
   const pin = page.getByTestId('pin-video');
   await expect(pin).toBeVisible({ timeout: 120_000 });
   await expect.poll(() => pin.evaluate(listBackgroundColors)).toContain(PURPLE);
-  const [spot] = await listSpots(member);
-  expect(spot?.durationSec).toBeGreaterThan(14);
-  expect(spot?.durationSec).toBeLessThanOrEqual(15);
+  const [spot] = await member.listSpots();
+  expect(spot.durationSec).toBeGreaterThan(14);
+  expect(spot.durationSec).toBeLessThanOrEqual(15);
+  expect(listStreamTypes(spot.mediaUrl)).toEqual(['video', 'audio']);
   const [compression] = (await phone.readLog()).compressions;
-  const servedFile = await (await fetch(spot?.mediaUrl ?? '')).blob();
-  expect(servedFile.size).toBeLessThan(compression?.inputBytes ?? 0);
+  const servedFile = await (await fetch(spot.mediaUrl)).blob();
+  expect(servedFile.size).toBeLessThan(compression.inputBytes);
 });
 
 test('acceptance check 11: a spot posted in airplane mode uploads when the network returns', async ({
   page,
   phone,
 }) => {
-  const member = await createMember('trail_ana');
-  await phone.launch({ member, device: { network: 'offline' } });
-
-  await takePhoto(page);
-  await postFirstSpot(page);
+  const member = await postPhotoOffline(phone);
   await expect(page.getByText('1 spot waiting')).toBeVisible();
-  expect(await fetchSpotCount(member)).toBe(0);
+  expect(await member.fetchSpotCount()).toBe(0);
 
   await phone.setAirplaneMode(false);
 
@@ -122,10 +129,7 @@ test('a queued spot survives a restart and is pinned where it was captured, 20 k
   page,
   phone,
 }) => {
-  const member = await createMember('trail_ana');
-  await phone.launch({ member, device: { network: 'offline' } });
-  await takePhoto(page);
-  await postFirstSpot(page);
+  const member = await postPhotoOffline(phone);
 
   await phone.setDevice({ position: EVANSTON });
   await phone.restart();
@@ -134,8 +138,32 @@ test('a queued spot survives a restart and is pinned where it was captured, 20 k
   await phone.setAirplaneMode(false);
 
   await expect.poll(() => phone.listFileNames()).toEqual([]);
-  expect(await listSpots(member)).toMatchObject([LINCOLN_PARK]);
+  expect(await member.listSpots()).toMatchObject([LINCOLN_PARK]);
   expect((await phone.getMapState())?.center.lat).toBeCloseTo(EVANSTON.lat, 3);
+});
+
+test("a queued capture waits through another user's session and posts for its owner", async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  const ben = await createMember('ben');
+  await phone.launch({ member: ana });
+  await phone.setAirplaneMode(true);
+  await takePhoto(page);
+  await postFirstSpot(page);
+  await signOut(page);
+  await findButton(page, 'Send me a code').waitFor();
+  await phone.setAirplaneMode(false);
+
+  await signInWithCode(page, ben.email);
+  await expect(findEmptyMapMessage(page)).toBeVisible();
+  await expect(page.getByText('1 spot waiting')).toHaveCount(0);
+  await signOut(page);
+  await signInWithCode(page, ana.email);
+
+  await expect.poll(() => ana.fetchSpotCount()).toBe(1);
+  expect(await ben.fetchSpotCount()).toBe(0);
 });
 
 test('a lost response to POST /spots leaves one spot', async ({
@@ -154,13 +182,18 @@ test('a lost response to POST /spots leaves one spot', async ({
     },
     { times: 1 },
   );
+  const lostResponse = page.waitForEvent('requestfailed', {
+    predicate: request => request.url() === `${API_URL}/spots`,
+    timeout: 0,
+  });
 
   await takePhoto(page);
   await postFirstSpot(page);
+  await lostResponse;
 
   await expect.poll(() => phone.listFileNames()).toEqual([]);
-  expect(await listSpots(member)).toHaveLength(1);
-  expect(await fetchSpotCount(member)).toBe(1);
+  expect(await member.listSpots()).toHaveLength(1);
+  expect(await member.fetchSpotCount()).toBe(1);
 });
 
 test('with the microphone denied, a brief hold posts a silent clip', async ({
@@ -176,8 +209,9 @@ test('with the microphone denied, a brief hold posts a silent clip', async ({
   await postFirstSpot(page);
 
   await expect(page.getByTestId('pin-video')).toBeVisible({ timeout: 60_000 });
-  const [spot] = await listSpots(member);
-  expect(spot?.durationSec).toBeGreaterThan(0.9);
+  const [spot] = await member.listSpots();
+  expect(spot.durationSec).toBeGreaterThan(0.9);
+  expect(listStreamTypes(spot.mediaUrl)).toEqual(['video']);
 });
 
 test('a pinch zooms the camera', async ({ page, phone }) => {

@@ -3,6 +3,7 @@ import { createMember, expect, LINCOLN_PARK, test } from './support';
 import { postFirstSpot, takePhoto } from './support/capture';
 import { findButton, openTab } from './support/locators';
 import { signInWithCode, submitProfile } from './support/onboarding';
+import { openSettings } from './support/settings';
 
 const TRAIL = Array.from({ length: 12 }, (_, index) => ({
   lat: 41.9 + index / 500,
@@ -68,9 +69,64 @@ test('a weekend offline: 12 captures survive a restart and post once, where they
   await expect
     .poll(() => phone.listFileNames(), { timeout: 120_000 })
     .toEqual([]);
-  const { items } = await ana.call<Schemas['SpotPage']>(
-    'GET',
-    `/users/${ana.id}/spots`,
-  );
-  expect(items.toReversed()).toMatchObject(TRAIL);
+  expect((await ana.listSpots()).toReversed()).toMatchObject(TRAIL);
+});
+
+test('being harassed, then blocking, reporting and deleting the account', async ({
+  page,
+  phone,
+}) => {
+  const ana = await createMember('trail_ana');
+  const ben = await createMember('ben');
+  const spot = await ana.postSpot();
+  await ben.call('POST', `/users/${ana.id}/follow`);
+  for (const text of ['I know your street.', 'See you tonight.']) {
+    await ben.call('POST', `/spots/${spot.id}/comments`, { text });
+  }
+  await phone.launch({ member: ana });
+
+  await test.step('report one comment and block its author', async () => {
+    await openTab(page, 'Notifications');
+    await findButton(page, /See you tonight/).click();
+    await findButton(page, 'Options for the comment by @ben').first().click();
+    await findButton(page, 'Report comment').click();
+    await findButton(page, 'Bullying or harassment').click();
+    await page.getByLabel('Note').fill('He follows me home.');
+    await findButton(page, 'Send report').click();
+    await findButton(page, 'Also block @ben').click();
+    await expect(page.getByText('Shared links stay public')).toBeVisible();
+    await findButton(page, 'Block').click();
+
+    await expect(page.getByText('No comments yet.')).toBeVisible();
+    await expect(page.getByText('I know your street.')).toHaveCount(0);
+    await expect(
+      ben.call('POST', `/spots/${spot.id}/comments`, { text: 'Hello?' }),
+    ).rejects.toThrow('spot_not_found');
+  });
+
+  await test.step('find both in Settings', async () => {
+    await findButton(page, 'Back').click();
+    await openSettings(page, 'My reports');
+    await expect(page.getByRole('article')).toContainText(
+      /Bullying or harassment.*He follows me home.*Waiting for review/,
+    );
+    await findButton(page, 'Back').click();
+    await findButton(page, 'Blocked people').click();
+    await expect(findButton(page, 'Unblock @ben')).toBeVisible();
+    await findButton(page, 'Back').click();
+  });
+
+  await test.step('delete the account', async () => {
+    await findButton(page, 'Delete account').click();
+    await page.getByLabel('to confirm').fill(' @Trail_Ana ');
+    await findButton(page, 'Delete my account').click();
+
+    await expect(
+      page.getByText('Your account has been deleted.'),
+    ).toBeVisible();
+    await expect(findButton(page, 'Send me a code')).toBeVisible();
+    await expect(page.getByText('You were signed out.')).toBeHidden();
+    await expect(ana.call('GET', '/me')).rejects.toThrow('401');
+    expect(await (await fetch(spot.shareUrl)).text()).toContain('Spot removed');
+  });
 });

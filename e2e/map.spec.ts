@@ -6,18 +6,19 @@ import {
   LINCOLN_PARK,
   queryDatabase,
   test,
+  type Phone,
 } from './support';
 import { findButton } from './support/locators';
-import type { Phone } from './support/phone';
+import { findEmptyMapMessage } from './support/map';
 
 const CITY_CAMERA = { center: LINCOLN_PARK, zoom: 13.5 };
-const EMPTY_MESSAGE = 'No spots here in this time range.';
 
-const getPins = (page: Page) => page.getByTestId(/^pin-(photo|video)$/);
-const getChip = (page: Page, name: string) => page.getByRole('radio', { name });
+const findPins = (page: Page) => page.getByTestId(/^pin-(photo|video)$/);
+const findChip = (page: Page, name: string) =>
+  page.getByRole('radio', { name });
 
 async function pickRange(phone: Phone, fromDay: string, toDay: string) {
-  await getChip(phone.page, 'Custom').click();
+  await findChip(phone.page, 'Custom').click();
   await phone.pickDate(fromDay);
   await phone.page.getByRole('tab', { name: /^To,/ }).click();
   await phone.pickDate(toDay);
@@ -51,12 +52,12 @@ test('acceptance check 5: Today shows one pin and Week shows two', async ({
   await phone.launch({ member: ana });
   await phone.moveMap(CITY_CAMERA);
 
-  await getChip(page, 'Today').click();
+  await findChip(page, 'Today').click();
   await expect(findButton(page, '1 spot here')).toBeVisible();
-  await expect(getPins(page)).toHaveCount(1);
+  await expect(findPins(page)).toHaveCount(1);
 
-  await getChip(page, 'Week').click();
-  await expect(getPins(page)).toHaveCount(2);
+  await findChip(page, 'Week').click();
+  await expect(findPins(page)).toHaveCount(2);
 });
 
 test('acceptance check 6: a from-date after the to-date blocks Apply and shows an error', async ({
@@ -104,9 +105,9 @@ test('spots on both sides of 180° show in one view', async ({
   await phone.moveMap({ center: { lat: -16.8, lng: 179.5 }, zoom: 5.8 });
 
   expect((await (await response).json()).items).toHaveLength(2);
-  await expect(getPins(page)).toHaveCount(2);
-  await expect(getPins(page).first()).toBeInViewport();
-  await expect(getPins(page).last()).toBeInViewport();
+  await expect(findPins(page)).toHaveCount(2);
+  await expect(findPins(page).first()).toBeInViewport();
+  await expect(findPins(page).last()).toBeInViewport();
 });
 
 test('a tap lists all 20 spots at one coordinate', async ({ page, phone }) => {
@@ -141,7 +142,7 @@ test('a spot that is deleted from the list leaves the list and the map at once',
   await findButton(page, 'Delete').click();
 
   await expect(cells).toHaveCount(1);
-  await expect(getPins(page)).toHaveCount(1);
+  await expect(findPins(page)).toHaveCount(1);
 });
 
 test('the last pins stay on the map after a restart in airplane mode', async ({
@@ -161,7 +162,7 @@ test('the last pins stay on the map after a restart in airplane mode', async ({
   await phone.restart();
 
   await expect(page.getByText("You're offline")).toBeVisible();
-  await expect(getPins(page)).toHaveCount(1);
+  await expect(findPins(page)).toHaveCount(1);
 });
 
 test.describe('in Fiji', () => {
@@ -175,10 +176,10 @@ test.describe('in Fiji', () => {
     await phone.moveMap(CITY_CAMERA);
 
     await applyDay(phone, '2026-03-07');
-    await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
+    await expect(findEmptyMapMessage(page)).toBeVisible();
 
     await applyDay(phone, '2026-03-08');
-    await expect(getPins(page)).toHaveCount(1);
+    await expect(findPins(page)).toHaveCount(1);
   });
 });
 
@@ -194,7 +195,7 @@ test.describe('in New York', () => {
     ]);
     await phone.launch({ member: ana });
     await phone.moveMap(CITY_CAMERA);
-    await expect(getPins(page)).toHaveCount(4);
+    await expect(findPins(page)).toHaveCount(4);
 
     await applyDay(phone, '2026-03-08');
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { LINCOLN_PARK } from '../../dev/deviceSettings';
 import accounts from '../../server/dev/accounts.json';
-import type { components } from '../../src/api/schema';
+import type { Schemas } from '../../src/api/types';
 import { API_URL } from './environment';
 import { waitForCode } from './inbox';
 import { createSampleFile, type MediaType } from './sampleMedia';
 
-type Schemas = components['schemas'];
 type OwnUser = Schemas['OwnUser'];
 
 /** Sends `body` as JSON, or as multipart if it is `FormData`. Throws unless the status is 2xx. */
@@ -56,6 +55,16 @@ export class Member {
 
   call<Result>(method: string, route: string, body?: object): Promise<Result> {
     return callApi(this.token, method, route, body);
+  }
+
+  /** The first page, newest first. */
+  async listSpots(): Promise<Schemas['Spot'][]> {
+    const route = `/users/${this.id}/spots`;
+    return (await this.call<Schemas['SpotPage']>('GET', route)).items;
+  }
+
+  async fetchSpotCount(): Promise<number> {
+    return (await this.call<OwnUser>('GET', '/me')).spotCount;
   }
 
   async postSpot({

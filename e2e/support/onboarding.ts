@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { waitForCode } from './inbox';
+import { findButton } from './locators';
 
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await findButton(page, 'Send me a code').click();
   await page.getByText('Check your e-mail').waitFor();
 }
 
@@ -16,5 +17,5 @@ export async function submitProfile(page: Page, handle: string): Promise<void> {
   await page.getByLabel('Handle').fill(handle);
   await page.getByLabel('Display name').fill('Ana');
   await page.getByRole('checkbox').click();
-  await page.getByRole('button', { name: 'Open the map' }).click();
+  await findButton(page, 'Open the map').click();
 }

@@ -12,3 +12,11 @@ export async function openSettings(
     await findButton(page, rowLabel).click();
   }
 }
+
+export async function signOut(page: Page): Promise<void> {
+  await openSettings(page, 'Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+}
