@@ -23,20 +23,20 @@ export async function upload({
   let unsubscribe = (): void => {};
 
   return new Promise<UploadResponse>((resolve, reject) => {
-    const fail = (code: 'cancelled' | 'network'): void => {
+    const failUpload = (code: 'cancelled' | 'network'): void => {
       request.abort();
       reject(new DeviceError(code, `Upload to ${url} ended: ${code}`));
     };
     if (signal.aborted) {
-      return fail('cancelled');
+      return failUpload('cancelled');
     }
-    signal.addEventListener('abort', () => fail('cancelled'));
+    signal.addEventListener('abort', () => failUpload('cancelled'));
     unsubscribe = subscribeToSettings(() => {
       if (isDisconnected()) {
-        fail('network');
+        failUpload('network');
       }
     });
-    request.onerror = () => fail('network');
+    request.onerror = () => failUpload('network');
     request.upload.onprogress = event => onProgress(event.loaded / event.total);
     request.onload = () =>
       resolve({

@@ -52,7 +52,7 @@ async function prepareDatabase(): Promise<void> {
 function startProcesses(): ChildProcess[] {
   fs.writeFileSync(LOG_PATH, '');
   const logFile = fs.openSync(LOG_PATH, 'a');
-  const start = (command: string, cwd: string): ChildProcess =>
+  const startProcess = (command: string, cwd: string): ChildProcess =>
     spawn(`exec ${command}`, {
       cwd,
       env: SERVER_ENVIRONMENT,
@@ -60,10 +60,10 @@ function startProcesses(): ChildProcess[] {
       stdio: ['ignore', logFile, logFile],
     });
   return [
-    start(SERVER_COMMANDS.api, SERVER_DIRECTORY),
-    start(SERVER_COMMANDS.worker, SERVER_DIRECTORY),
-    start(SERVER_COMMANDS.inbox, SERVER_DIRECTORY),
-    start(`${VITE_COMMAND} preview`, REPOSITORY_DIRECTORY),
+    startProcess(SERVER_COMMANDS.api, SERVER_DIRECTORY),
+    startProcess(SERVER_COMMANDS.worker, SERVER_DIRECTORY),
+    startProcess(SERVER_COMMANDS.inbox, SERVER_DIRECTORY),
+    startProcess(`${VITE_COMMAND} preview`, REPOSITORY_DIRECTORY),
   ];
 }
 

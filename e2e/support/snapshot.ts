@@ -70,7 +70,7 @@ export async function saveSnapshot(): Promise<void> {
 export async function restoreSnapshot(): Promise<void> {
   const tables = await listTables();
   // Foreign keys are checked at the end of a statement, so its parts need no order.
-  const combine = (parts: string[]): string =>
+  const combineStatements = (parts: string[]): string =>
     `WITH ${parts.map((part, index) => `part${index} AS (${part})`).join(', ')} SELECT;`;
   const deletions = tables.map(({ name }) => `DELETE FROM public.${name}`);
   // Nothing would publish a restored job. The seed leaves only pushes about its history.
@@ -81,7 +81,9 @@ export async function restoreSnapshot(): Promise<void> {
         `INSERT INTO public.${name} (${columns}) OVERRIDING SYSTEM VALUE
        SELECT ${columns} FROM snapshot.${name}`,
     );
-  await queryDatabase(combine(deletions) + combine(insertions));
+  await queryDatabase(
+    combineStatements(deletions) + combineStatements(insertions),
+  );
   fs.cpSync(MEDIA_SNAPSHOT_DIRECTORY, MEDIA_DIRECTORY, {
     recursive: true,
     force: false,
