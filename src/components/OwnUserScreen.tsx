@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useOwnUser, type OwnUser } from '../api/me';
+import { useTheme } from '../styles/useTheme';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollableState } from './ScrollableState';
 import { Skeleton, SkeletonBlock } from './Skeleton';
-import { useTheme } from '../styles/useTheme';
+import { StaleDataBanner } from './StaleDataBanner';
 
 interface OwnUserScreenProps {
   title: string;
@@ -29,12 +30,24 @@ export function OwnUserScreen({
   skeleton = <TextSkeleton />,
   renderContent,
 }: OwnUserScreenProps): ReactElement {
-  const { data: user, error, isFetching, refetch } = useOwnUser();
+  const {
+    data: user,
+    error,
+    isFetching,
+    isRefetchError,
+    refetch,
+  } = useOwnUser();
   return (
     <Screen>
       <ScreenHeader title={title} />
       {user ? (
-        renderContent(user)
+        <>
+          <StaleDataBanner
+            hasRefreshFailed={isRefetchError}
+            onRetry={refetch}
+          />
+          {renderContent(user)}
+        </>
       ) : (
         <ScrollableState>
           {isFetching ? (

@@ -1,18 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
-import {
-  FlatList,
-  RefreshControl,
-  View,
-  type FlatListProps,
-} from 'react-native';
+import { FlatList, RefreshControl, type FlatListProps } from 'react-native';
 import type { PagedQuery } from '../api/pagination';
 import type { Page } from '../api/types';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useNextPageLoader } from '../hooks/useNextPageLoader';
 import { useTheme } from '../styles/useTheme';
-import { AppText } from './AppText';
-import { Button } from './Button';
 import { ErrorState } from './ErrorState';
-import { Spinner } from './Spinner';
+import { NextPageFooter } from './NextPageFooter';
 import { StaleDataBanner } from './StaleDataBanner';
 
 export interface PagedListProps<Item> extends Omit<
@@ -23,38 +18,8 @@ export interface PagedListProps<Item> extends Omit<
   query: PagedQuery<Page<Item>>;
   skeleton: ReactElement;
   empty: ReactElement;
-  /** Refreshes whatever the header shows, when the user pulls down. */
-  onRefresh?(): Promise<unknown>;
-}
-
-function NextPageFooter({
-  query,
-}: {
-  query: PagedQuery<unknown>;
-}): ReactElement | null {
-  const { tw } = useTheme();
-  if (!query.hasNextPage) {
-    return null;
-  }
-  return (
-    <View
-      style={tw`flex-row flex-wrap items-center justify-center gap-3 min-h-17 py-3`}
-    >
-      {query.isFetchNextPageError && !query.isFetching ? (
-        <>
-          <AppText color="foreground-muted">Couldn't load more.</AppText>
-          <Button
-            label="Retry"
-            variant="secondary"
-            size="pill"
-            onPress={() => query.fetchNextPage()}
-          />
-        </>
-      ) : (
-        <Spinner />
-      )}
-    </View>
-  );
+  /** The query of the list's header. It shares the pull to refresh and the failure banner. */
+  headerQuery?: UseQueryResult;
 }
 
 /** A virtualised list with every state of a paged query. */
@@ -62,12 +27,13 @@ export function PagedList<Item extends { id: string }>({
   query,
   skeleton,
   empty,
-  onRefresh,
+  headerQuery,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { tw, colors } = useTheme();
   const bottomInset = useBottomInset();
+  const loadNextPage = useNextPageLoader(query);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items),
@@ -76,14 +42,8 @@ export function PagedList<Item extends { id: string }>({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefresh?.()]);
+    await Promise.all([query.refetch(), headerQuery?.refetch()]);
     setIsRefreshing(false);
-  }
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({ cancelRefetch: false });
-    }
   }
 
   function renderPlaceholder(): ReactElement {
@@ -101,7 +61,9 @@ export function PagedList<Item extends { id: string }>({
     <>
       {items && (
         <StaleDataBanner
-          hasRefreshFailed={query.isRefetchError}
+          hasRefreshFailed={
+            query.isRefetchError || Boolean(headerQuery?.isRefetchError)
+          }
           onRetry={refreshList}
         />
       )}
@@ -113,6 +75,8 @@ export function PagedList<Item extends { id: string }>({
         // Android dismisses a row's modal when it detaches the row, such as under the keyboard.
         removeClippedSubviews={false}
         onEndReached={loadNextPage}
+        // In screens. By default the next page starts to load only at the last 2 pt.
+        onEndReachedThreshold={1}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={<NextPageFooter query={query} />}
         refreshControl={

@@ -47,7 +47,8 @@ function TitleRow({ handle }: { handle: string | undefined }): ReactElement {
 export function OwnProfileScreen(): ReactElement {
   const { tw } = useTheme();
   const userId = useUserId();
-  const { data: user, error, isFetching, refetch } = useOwnUser();
+  const userQuery = useOwnUser();
+  const { data: user, error, isFetching, refetch } = userQuery;
   const listRef = useRef<FlatList<Spot>>(null);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('Spots');
   const [headerHeight, setHeaderHeight] = useState(Infinity);
@@ -69,7 +70,7 @@ export function OwnProfileScreen(): ReactElement {
 
   const listProps: ProfileListProps = {
     ref: listRef,
-    onRefresh: refetch,
+    headerQuery: userQuery,
     onScroll: event =>
       setIsHeaderScrolledAway(event.nativeEvent.contentOffset.y > headerHeight),
     ListHeaderComponent: (

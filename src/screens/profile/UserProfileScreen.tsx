@@ -20,7 +20,8 @@ export function UserProfileScreen({
 }: ScreenProps<'UserProfile'>): ReactElement {
   const { userId } = route.params;
   const navigation = useNavigation();
-  const { data: user, error, isFetching, refetch } = useUser(userId);
+  const userQuery = useUser(userId);
+  const { data: user, error, isFetching, refetch } = userQuery;
   const isViewer = userId === useUserId();
 
   function renderContent(): ReactElement {
@@ -45,7 +46,7 @@ export function UserProfileScreen({
     return (
       <UserSpotGrid
         userId={userId}
-        onRefresh={refetch}
+        headerQuery={userQuery}
         ListHeaderComponent={
           user ? <ProfileHeader user={user} /> : <ProfileHeaderSkeleton />
         }

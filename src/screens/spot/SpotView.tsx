@@ -13,10 +13,11 @@ interface SpotViewProps {
 
 /** The content of the Spot sheet and of the detail screen, in every state. */
 export function SpotView({ spotId, onClose }: SpotViewProps): ReactElement {
-  const { data: spot, error, isFetching, refetch } = useSpot(spotId);
+  const spotQuery = useSpot(spotId);
+  const { data: spot, error, isFetching, refetch } = spotQuery;
 
   if (spot) {
-    return <SpotThread spot={spot} onRefresh={refetch} onRemoved={onClose} />;
+    return <SpotThread spot={spot} spotQuery={spotQuery} onRemoved={onClose} />;
   }
   return (
     <ScrollableState>

@@ -63,7 +63,11 @@ export function UserSpotGrid({
             }}
           />
         ) : (
-          <EmptyState icon="map-marker-outline" title="No spots yet." />
+          <EmptyState
+            icon="map-marker-outline"
+            title="No spots yet."
+            description="Their followers see new ones in the feed."
+          />
         )
       }
       {...listProps}

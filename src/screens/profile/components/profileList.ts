@@ -4,5 +4,5 @@ import type { PagedListProps } from '../../../components/PagedList';
 /** What a profile screen passes to the list that scrolls its header. */
 export type ProfileListProps = Pick<
   PagedListProps<Spot>,
-  'ListHeaderComponent' | 'onRefresh' | 'onScroll' | 'ref'
+  'headerQuery' | 'ListHeaderComponent' | 'onScroll' | 'ref'
 >;

@@ -1,9 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
-import type { FlatList, TextInput } from 'react-native';
+import { View, type FlatList, type TextInput } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useComments, type Comment } from '../../../api/comments';
 import type { Spot } from '../../../api/spotDetail';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { PagedList } from '../../../components/PagedList';
 import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { useTheme } from '../../../styles/useTheme';
@@ -16,14 +18,14 @@ const ACTION_ROW_HEIGHT = 64;
 
 interface SpotThreadProps {
   spot: Spot;
-  onRefresh(): Promise<unknown>;
+  spotQuery: UseQueryResult;
   onRemoved(): void;
 }
 
 /** A spot, its comments and the comment field. The parent keeps it above the keyboard. */
 export function SpotThread({
   spot,
-  onRefresh,
+  spotQuery,
   onRemoved,
 }: SpotThreadProps): ReactElement {
   const { tw } = useTheme();
@@ -47,7 +49,7 @@ export function SpotThread({
       <PagedList
         ref={listRef}
         query={commentsQuery}
-        onRefresh={onRefresh}
+        headerQuery={spotQuery}
         onScroll={({ nativeEvent }) =>
           setIsMediaInView(nativeEvent.contentOffset.y < mediaBottom)
         }
@@ -73,9 +75,14 @@ export function SpotThread({
         )}
         skeleton={<RowsSkeleton rowCount={2} avatarSize={32} />}
         empty={
-          <AppText color="foreground-muted" style={tw`px-4 py-3 text-center`}>
-            No comments yet. Be the first.
-          </AppText>
+          <View
+            style={tw`flex-row items-center justify-center gap-2 px-4 py-3`}
+          >
+            <Icon name="comment-outline" size={20} color="foreground-muted" />
+            <AppText color="foreground-muted" style={tw`shrink`}>
+              No comments yet. Be the first.
+            </AppText>
+          </View>
         }
         style={tw`flex-1`}
         contentContainerStyle={tw`pb-2`}
