@@ -13,6 +13,7 @@ import { TabTitle } from '../../components/TabTitle';
 import { useOpenSpot } from '../../hooks/useOpenSpot';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useVisibleIds } from '../../hooks/useVisibleIds';
 import { useTheme } from '../../styles/useTheme';
 import { NotificationRow } from './components/NotificationRow';
 import { PermissionOffer } from './components/PermissionOffer';
@@ -25,8 +26,8 @@ export function NotificationsScreen(): ReactElement {
   const { tw } = useTheme();
   const query = useNotifications();
   const notifications = useMemo(() => listItems(query.data), [query.data]);
-  const { newlyReadIds, onViewableItemsChanged } =
-    useMarkSeenAsRead(notifications);
+  const { visibleIds, onViewableItemsChanged } = useVisibleIds();
+  const newlyReadIds = useMarkSeenAsRead(notifications, visibleIds);
   const openSpot = useOpenSpot();
   const openTab = useOpenTab();
   const listRef = useRef<FlatList<Notification>>(null);

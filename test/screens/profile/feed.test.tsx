@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import * as spotActions from '../../../src/screens/spot/components/SpotActions';
 import { buildSpot } from '../../support/builders';
 import {
@@ -11,7 +12,12 @@ import {
 } from '../../support/social';
 
 const PHOTOS = [1, 2, 3].map(count =>
-  buildSpot({ id: `photo-${count}`, likeCount: count, commentCount: count }),
+  buildSpot({
+    id: `photo-${count}`,
+    mediaUrl: `full-${count}.jpg`,
+    likeCount: count,
+    commentCount: count,
+  }),
 );
 const VIDEOS = [1, 2].map(number =>
   buildSpot({
@@ -38,6 +44,13 @@ function listPlayingUris() {
   return screen
     .queryAllByTestId('video-player', { includeHiddenElements: true })
     .map(player => player.props.uri);
+}
+
+function listFullPhotoUris() {
+  return screen
+    .UNSAFE_getAllByType(Image)
+    .map(image => image.props.source.uri)
+    .filter(uri => uri.startsWith('full-'));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -75,6 +88,23 @@ test('a reaction in the detail shows in the feed', async () => {
   await pressButton('Back');
 
   expect(await findButton('Remove like, 40 likes')).toBeVisible();
+});
+
+test('a card that was posted late shows when it was taken', async () => {
+  await renderFeed([buildSpot({ capturedAt: '2025-12-20T12:00:00Z' })]);
+
+  expect(await screen.findByText(/Taken 2[01] Dec 2025/)).toBeVisible();
+});
+
+test('only the cards in and next to the viewport load their full photo', async () => {
+  await renderFeed(PHOTOS);
+  await findButton('Like, 3 likes');
+
+  await scrollIntoView(PHOTOS[0]);
+  expect(listFullPhotoUris()).toEqual(['full-1.jpg', 'full-2.jpg']);
+
+  await scrollIntoView(PHOTOS[1]);
+  expect(listFullPhotoUris()).toContain('full-3.jpg');
 });
 
 test('only the first video in view plays', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorReply } from '../../fakes/server';
 import {
   buildOwnUser,
+  buildSpot,
   buildUser,
   OTHER_USER_ID,
   OWN_USER_ID,
@@ -122,4 +123,16 @@ test('a blocked or deleted account shows as unavailable', async () => {
   expect(
     await screen.findByText("This account isn't available."),
   ).toBeVisible();
+});
+
+test('the spot count opens the list of spots', async () => {
+  await renderFollowers([THEO], {
+    [`GET /users/${OTHER_USER_ID}/spots`]: buildPageReply([buildSpot()]),
+  });
+  await pressButton(/Theo Marsh/);
+
+  await pressButton('0 spots');
+
+  expect(screen.getByRole('heading', { name: 'Spots' })).toBeVisible();
+  expect(await findButton(/^Photo spot/)).toBeVisible();
 });

@@ -80,7 +80,7 @@ test("another user's spot has no Delete", async () => {
 
   await pressButton('Spot options');
 
-  await findButton('View on map');
+  await findButton('Show on map');
   expect(screen.queryByText('Delete spot')).toBeNull();
 });
 

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ViewToken } from 'react-native';
 import {
   markNotificationsRead,
   type Notification,
@@ -9,19 +8,14 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 
-interface SeenNotifications {
-  /** Marked as read during this visit. They stay highlighted until the user leaves. */
-  newlyReadIds: string[];
-  onViewableItemsChanged(change: { viewableItems: ViewToken[] }): void;
-}
-
+/** Returns the ids marked as read during this visit. They stay highlighted until the user leaves. */
 export function useMarkSeenAsRead(
   notifications: Notification[],
-): SeenNotifications {
+  visibleIds: string[],
+): string[] {
   const queryClient = useQueryClient();
   const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const [newlyReadIds, setNewlyReadIds] = useState<string[]>([]);
   const inFlightIdsRef = useRef(new Set<string>());
 
@@ -44,11 +38,5 @@ export function useMarkSeenAsRead(
 
   useFocusEffect(useCallback(() => () => setNewlyReadIds([]), []));
 
-  const onViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      setVisibleIds(viewableItems.map(({ key }) => key)),
-    [],
-  );
-
-  return { newlyReadIds, onViewableItemsChanged };
+  return newlyReadIds;
 }

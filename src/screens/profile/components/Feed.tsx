@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import type { ViewToken } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { listItems } from '../../../api/cacheUpdates';
 import { useFeed } from '../../../api/feed';
 import { FEED_KEY } from '../../../api/queryKeys';
 import type { Spot } from '../../../api/spotDetail';
@@ -8,43 +8,52 @@ import { PagedList } from '../../../components/PagedList';
 import { useOpenSpot } from '../../../hooks/useOpenSpot';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useRefreshOnFocus } from '../../../hooks/useRefreshOnFocus';
+import { useVisibleIds } from '../../../hooks/useVisibleIds';
 import { SpotCard } from '../../spot/components/SpotCard';
 import { SpotSkeleton } from '../../spot/components/SpotSkeleton';
 import type { ProfileListProps } from './profileList';
 
-/** Relative to the viewport, because a card with large text can be more than twice its height. */
-const VIEWABILITY = { viewAreaCoveragePercentThreshold: 30 };
+const VIEWABILITY = {
+  // Relative to the viewport, because a card with large text can be more than twice its height.
+  viewAreaCoveragePercentThreshold: 30,
+  // The cards that a fling passes load neither a photo nor a video.
+  minimumViewTime: 150,
+};
 
-/** Each mounted card loads its full photo, so few are mounted beyond the screen. */
-const RENDER_WINDOW = { initialNumToRender: 3, windowSize: 5 };
+/** A card is about one screen high, so the defaults would mount twenty. */
+const RENDER_WINDOW = { initialNumToRender: 3, windowSize: 9 };
 
 export function Feed(listProps: ProfileListProps): ReactElement {
   const query = useFeed();
+  const spots = useMemo(() => listItems(query.data), [query.data]);
+  const { visibleIds, onViewableItemsChanged } = useVisibleIds();
   const openSpot = useOpenSpot();
   const openTab = useOpenTab();
-  const [playingSpotId, setPlayingSpotId] = useState<string>();
   useRefreshOnFocus(FEED_KEY);
 
-  const selectPlayingSpot = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Spot>[] }) =>
-      setPlayingSpotId(
-        viewableItems.find(({ item }) => item.mediaType === 'video')?.key,
-      ),
-    [],
+  const isVisible = (spot: Spot): boolean => visibleIds.includes(spot.id);
+  const playingSpot = spots.find(
+    spot => spot.mediaType === 'video' && isVisible(spot),
   );
+
+  /** On a small screen, the profile header leaves too little of the first card to count as visible. */
+  function isNearViewport(index: number): boolean {
+    return index === 0 || spots.slice(index - 1, index + 2).some(isVisible);
+  }
 
   return (
     <PagedList
       query={query}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <SpotCard
           spot={item}
-          isInView={item.id === playingSpotId}
+          isPlaying={item === playingSpot}
+          isThumbnailOnly={!isNearViewport(index)}
           onOpen={openSpot}
         />
       )}
       viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={selectPlayingSpot}
+      onViewableItemsChanged={onViewableItemsChanged}
       skeleton={<SpotSkeleton />}
       empty={
         <EmptyState

@@ -1,24 +1,22 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { Spot } from '../../../api/spotDetail';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../styles/useTheme';
-import { formatAge, formatCoordinate } from '../../../utils/format';
+import { formatCoordinate } from '../../../utils/format';
+import { describeSpotTime } from '../describeSpotTime';
 import { SpotActions } from './SpotActions';
 import { SpotAuthorRow } from './SpotAuthorRow';
-import { SpotMedia } from './SpotMedia';
+import { SpotMedia, type SpotMediaProps } from './SpotMedia';
 
-interface SpotCardProps {
-  spot: Spot;
-  isInView: boolean;
+interface SpotCardProps extends SpotMediaProps {
   onOpen(spotId: string): void;
 }
 
 /** A spot in the feed. */
 export const SpotCard = memo(function Card({
   spot,
-  isInView,
   onOpen,
+  ...mediaProps
 }: SpotCardProps) {
   const { tw } = useTheme();
   const place = spot.placeLabel ?? formatCoordinate(spot);
@@ -26,9 +24,9 @@ export const SpotCard = memo(function Card({
     <View role="article" style={tw`gap-2 px-4 pb-5`}>
       <SpotAuthorRow
         spot={spot}
-        subtitle={`${place} · ${formatAge(spot.createdAt, 'short')}`}
+        subtitle={`${place} · ${describeSpotTime(spot, 'short')}`}
       />
-      <SpotMedia spot={spot} isInView={isInView} />
+      <SpotMedia spot={spot} {...mediaProps} />
       <View style={tw`gap-2.5 mt-1`}>
         {spot.caption !== '' && <AppText>{spot.caption}</AppText>}
         <SpotActions spot={spot} onCommentsPress={() => onOpen(spot.id)} />

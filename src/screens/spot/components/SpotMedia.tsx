@@ -10,13 +10,20 @@ import { SpotVideo } from './SpotVideo';
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 16 / 9;
 
-interface SpotMediaProps {
+export interface SpotMediaProps {
   spot: Spot;
-  isInView: boolean;
+  /** Applies to a video. A screen passes true for at most one. */
+  isPlaying: boolean;
+  /** Applies to a photo. */
+  isThumbnailOnly?: boolean;
 }
 
 /** Reserves the media's space, and shows the thumbnail until the full file arrives. */
-export function SpotMedia({ spot, isInView }: SpotMediaProps): ReactElement {
+export function SpotMedia({
+  spot,
+  isPlaying,
+  isThumbnailOnly = false,
+}: SpotMediaProps): ReactElement {
   const { tw } = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
   const aspectRatio = Math.min(
@@ -38,14 +45,19 @@ export function SpotMedia({ spot, isInView }: SpotMediaProps): ReactElement {
       );
     }
     return spot.mediaType === 'video' ? (
-      <SpotVideo spot={spot} isInView={isInView} onError={onError} />
+      <SpotVideo spot={spot} isPlaying={isPlaying} onError={onError} />
     ) : (
-      <SpotPhoto spot={spot} onError={onError} />
+      <SpotPhoto
+        spot={spot}
+        isThumbnailOnly={isThumbnailOnly}
+        onError={onError}
+      />
     );
   }
 
   return (
     <View
+      testID="spot-media"
       style={[
         tw`justify-center overflow-hidden rounded-media bg-surface-secondary`,
         { aspectRatio },

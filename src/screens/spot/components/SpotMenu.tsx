@@ -35,7 +35,7 @@ export function SpotMenu({ spot, onRemoved }: SpotMenuProps): ReactElement {
   const items: MenuItem[] = [
     {
       icon: 'map-outline',
-      label: 'View on map',
+      label: 'Show on map',
       onPress: () => showOnMap(spot),
     },
     isOwnSpot

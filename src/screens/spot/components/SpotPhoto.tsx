@@ -7,10 +7,15 @@ import { PhotoViewer } from './PhotoViewer';
 
 interface SpotPhotoProps {
   spot: Spot;
+  isThumbnailOnly: boolean;
   onError(): void;
 }
 
-export function SpotPhoto({ spot, onError }: SpotPhotoProps): ReactElement {
+export function SpotPhoto({
+  spot,
+  isThumbnailOnly,
+  onError,
+}: SpotPhotoProps): ReactElement {
   const { tw } = useTheme();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (
@@ -20,7 +25,9 @@ export function SpotPhoto({ spot, onError }: SpotPhotoProps): ReactElement {
         onPress={() => setIsViewerOpen(true)}
         style={tw`absolute inset-0`}
       >
-        <MediaImage uri={spot.mediaUrl} onError={onError} />
+        {!isThumbnailOnly && (
+          <MediaImage uri={spot.mediaUrl} onError={onError} />
+        )}
       </Touchable>
       {isViewerOpen && (
         <PhotoViewer spot={spot} onClose={() => setIsViewerOpen(false)} />

@@ -11,15 +11,14 @@ import { formatDuration } from '../../../utils/format';
 
 interface SpotVideoProps {
   spot: Spot;
-  /** A screen passes true for at most one video. */
-  isInView: boolean;
+  isPlaying: boolean;
   onError(): void;
 }
 
 function Playback({
   spot,
   onError,
-}: Omit<SpotVideoProps, 'isInView'>): ReactElement {
+}: Omit<SpotVideoProps, 'isPlaying'>): ReactElement {
   const { tw } = useTheme();
   const { VideoPlayer } = useDevice();
   const isForeground = useIsForeground();
@@ -53,14 +52,14 @@ function Playback({
   );
 }
 
-/** Mounts a player only while in view on the focused screen, so the app has one at a time. */
+/** Mounts a player only while `isPlaying` on the focused screen, so the app has one at a time. */
 export function SpotVideo({
   spot,
-  isInView,
+  isPlaying,
   onError,
 }: SpotVideoProps): ReactElement {
   const { tw } = useTheme();
-  const isPlayerMounted = useIsFocused() && isInView;
+  const isPlayerMounted = useIsFocused() && isPlaying;
   return (
     <>
       {isPlayerMounted && <Playback spot={spot} onError={onError} />}
