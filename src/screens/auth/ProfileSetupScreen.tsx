@@ -55,7 +55,7 @@ export function ProfileSetupScreen(): ReactElement {
             This is how you appear on the map.
           </AppText>
         </View>
-        <ProfileFields form={form} />
+        <ProfileFields profileForm={profileForm} />
         <View style={tw`-mt-2 -mb-6`}>
           <TermsCheckbox
             isChecked={hasAcceptedTerms}

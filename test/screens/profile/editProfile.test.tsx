@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../fakes/camera';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeDisk, toUploadResponse } from '../../fakes/files';
@@ -24,7 +24,7 @@ async function renderEditProfile({
   disk.files.upload.mockResolvedValue(
     toUploadResponse({ status: 201, data: { id: 'media-1' } }),
   );
-  const { server } = await renderProfileTab({
+  const { device, server } = await renderProfileTab({
     device: createFakeDevice({
       camera: createFakeCamera(disk),
       compression: disk.compression,
@@ -34,6 +34,7 @@ async function renderEditProfile({
   });
   await pressButton('Edit profile');
   return {
+    device,
     disk,
     getSavedFields: () => server.getRequests('PATCH /me')[0].body,
   };
@@ -189,4 +190,25 @@ test('Back does not offer to discard changes that are being saved', async () => 
 
   expect(screen.getByText('Still saving your profile…')).toBeVisible();
   expect(screen.queryByText('Discard')).toBeNull();
+});
+
+test.each(['Handle', 'Display name', 'Bio'])(
+  '%s is read-only while the profile is being saved',
+  async label => {
+    await renderEditProfile({ reply: createDeferredRoute().handler });
+    await editField('Bio', 'Early light.');
+
+    await saveProfile();
+
+    expect(screen.getByLabelText(label)).toHaveProp('readOnly', true);
+  },
+);
+
+test('offline, the form stays under a banner', async () => {
+  const { device } = await renderEditProfile();
+
+  act(() => device.network.setOnline(false));
+
+  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(screen.getByLabelText('Handle')).toBeVisible();
 });

@@ -58,7 +58,7 @@ export function EditProfileForm({ user }: { user: OwnUser }): ReactElement {
       footer={<SaveProfileButton label="Save" profileForm={profileForm} />}
     >
       <ProfileFields
-        form={form}
+        profileForm={profileForm}
         isHandleLocked={handleLockedUntil !== null}
         handleHint={
           handleLockedUntil

@@ -22,6 +22,7 @@ interface HandleFieldProps {
   /** Shown while there is nothing to report. */
   hint: string;
   isLocked: boolean;
+  isSaving: boolean;
 }
 
 /** A failed check gives `unknown`, which blocks nothing: the server checks again on save. */
@@ -44,6 +45,7 @@ export function HandleField({
   form,
   hint,
   isLocked,
+  isSaving,
 }: HandleFieldProps): ReactElement {
   const { tw } = useTheme();
   const { field, fieldState, formState } = useController({
@@ -75,7 +77,7 @@ export function HandleField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="next"
-      readOnly={isLocked}
+      readOnly={isLocked || isSaving}
       value={field.value}
       error={error}
       message={message}

@@ -10,12 +10,14 @@ import { AvatarCamera } from '../../camera/AvatarCamera';
 interface PhotoFieldProps {
   photoUrl: string | null;
   displayName: string;
+  isDisabled: boolean;
   onChange(photoUrl: string | null): void;
 }
 
 export function PhotoField({
   photoUrl,
   displayName,
+  isDisabled,
   onChange,
 }: PhotoFieldProps): ReactElement {
   const { tw } = useTheme();
@@ -32,6 +34,7 @@ export function PhotoField({
     <View style={tw`items-center`}>
       <Touchable
         aria-label={photoUrl ? 'Change profile photo' : 'Take a profile photo'}
+        disabled={isDisabled}
         onPress={() => setOpenModal(photoUrl ? 'menu' : 'camera')}
       >
         <Avatar

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { TextField } from '../../../components/TextField';
 import {
   BIO_MAX_LENGTH,
@@ -8,10 +8,10 @@ import {
 import { findLengthError } from '../../../utils/validation';
 import { HandleField } from './HandleField';
 import { PhotoField } from './PhotoField';
-import type { ProfileValues } from './useProfileForm';
+import type { ProfileForm } from './useProfileForm';
 
 interface ProfileFieldsProps {
-  form: UseFormReturn<ProfileValues>;
+  profileForm: ProfileForm;
   handleHint?: string;
   isHandleLocked?: boolean;
 }
@@ -22,8 +22,9 @@ function findDisplayNameError(name: string): string | undefined {
     : 'Enter a name.';
 }
 
+/** Read-only during the request, whose success closes the form and would drop a later edit. */
 export function ProfileFields({
-  form,
+  profileForm: { form, saving },
   handleHint = '3 to 20 letters, numbers, dots or underscores.',
   isHandleLocked = false,
 }: ProfileFieldsProps): ReactElement {
@@ -45,15 +46,22 @@ export function ProfileFields({
       <PhotoField
         photoUrl={photo.field.value}
         displayName={displayName.field.value}
+        isDisabled={saving.isPending}
         onChange={photo.field.onChange}
       />
-      <HandleField form={form} hint={handleHint} isLocked={isHandleLocked} />
+      <HandleField
+        form={form}
+        hint={handleHint}
+        isLocked={isHandleLocked}
+        isSaving={saving.isPending}
+      />
       <TextField
         ref={displayName.field.ref}
         label="Display name"
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
+        readOnly={saving.isPending}
         value={displayName.field.value}
         error={displayName.fieldState.error?.message}
         onChangeText={displayName.field.onChange}
@@ -65,6 +73,7 @@ export function ProfileFields({
         isOptional
         multiline
         characterLimit={BIO_MAX_LENGTH}
+        readOnly={saving.isPending}
         value={bio.field.value}
         error={bio.fieldState.error?.message}
         onChangeText={bio.field.onChange}
