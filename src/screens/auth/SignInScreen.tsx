@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAuth } from '../../auth/AuthContext';
@@ -15,12 +15,14 @@ export function SignInScreen(): ReactElement {
   const { tw } = useTheme();
   const { isSessionExpired } = useAuth();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen isFullBleed>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[tw`grow`, { paddingBottom: insets.bottom }]}
       >
         <SignInIllustration />
@@ -54,6 +56,14 @@ export function SignInScreen(): ReactElement {
           </View>
         </View>
       </ScrollView>
+      {/* Only the illustration belongs under the status bar. */}
+      {isScrolled && (
+        <View
+          style={tw.style('absolute top-0 w-full bg-surface', {
+            height: insets.top,
+          })}
+        />
+      )}
     </Screen>
   );
 }
