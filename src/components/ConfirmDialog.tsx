@@ -64,6 +64,7 @@ export function ConfirmDialog({
       aria-label={title}
       isVisible={isVisible}
       statusBarTranslucent
+      useNativeDriver
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={durationMs}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles/useTheme';
@@ -18,6 +19,8 @@ export function UploadQueueCard(): ReactElement {
   const hasLargeText = useHasLargeText();
   const summary = summarizeQueue(usePendingUploads(), useIsOnline());
   const [isListOpen, setIsListOpen] = useState(false);
+  // Toasts announce the outcomes.
+  useAnnouncement(summary?.description === null ? summary.title : null);
 
   return (
     <>

@@ -49,6 +49,14 @@ describe('permissions', () => {
     expect(device.permissions.request).not.toHaveBeenCalled();
   });
 
+  test('a denied camera leads to the system settings', async () => {
+    const { device } = await renderCamera({ statuses: { camera: 'denied' } });
+
+    await pressButton('Open Settings');
+
+    expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
+  });
+
   test('a permission granted in Settings applies on return', async () => {
     const statuses = { camera: 'denied' };
     await renderCamera({ statuses });

@@ -35,6 +35,14 @@ describe('position', () => {
     expect(getButton('Post')).toBeEnabled();
   });
 
+  test('Preview says that the position is public', async () => {
+    await renderPreview();
+
+    expect(
+      screen.getByText('Anyone can see exactly where this was taken.'),
+    ).toBeVisible();
+  });
+
   test('a fix more than 30 s after the shutter leaves only Retake', async () => {
     const { emitFix } = await renderCamera();
     await pressButton('Take photo');

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Spinner } from '../../../components/Spinner';
 import { useDevice } from '../../../device/DeviceContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTheme } from '../../../styles/useTheme';
 import type { Capture } from '../../../utils/capture';
@@ -31,6 +32,8 @@ export function CaptureMedia({
   );
   const markLoaded = (): void => setLoadStatus('loaded');
   const markFailed = (): void => setLoadStatus('failed');
+  const failureMessage = `This ${mediaType} can't be shown. It may be safer to retake it.`;
+  useAnnouncement(loadStatus === 'failed' ? failureMessage : null);
 
   return (
     <View style={tw`grow shrink-0 pb-2`}>
@@ -65,7 +68,7 @@ export function CaptureMedia({
         {loadStatus === 'loading' && <Spinner color="white" />}
         {loadStatus === 'failed' && (
           <AppText color="white" style={tw`text-center`}>
-            This {mediaType} can't be shown. It may be safer to retake it.
+            {failureMessage}
           </AppText>
         )}
       </View>
