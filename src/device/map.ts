@@ -8,13 +8,13 @@ export interface MapViewport extends MapCamera {
   bounds: Bounds;
 }
 
-export interface MapViewHandle {
+export interface MapController {
   moveCamera(camera: MapCamera, durationMs: number): void;
 }
 
 /** A north-up, untilted globe with 512 pt tiles that fills its parent. */
 export interface MapViewProps {
-  ref?: Ref<MapViewHandle>;
+  ref?: Ref<MapController>;
   initialCamera: MapCamera;
   mapStyle: MapStyle;
   colorScheme: 'light' | 'dark';

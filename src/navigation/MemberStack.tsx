@@ -6,7 +6,7 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { FollowListScreen } from '../screens/profile/FollowListScreen';
 import { UserProfileScreen } from '../screens/profile/UserProfileScreen';
 import { UserSpotsScreen } from '../screens/profile/UserSpotsScreen';
-import { BlockedUsersScreen } from '../screens/safety/BlockedUsersScreen';
+import { BlockListScreen } from '../screens/safety/BlockListScreen';
 import { ReportsScreen } from '../screens/safety/ReportsScreen';
 import { AccountDeletionScreen } from '../screens/settings/AccountDeletionScreen';
 import { DataExportScreen } from '../screens/settings/DataExportScreen';
@@ -35,7 +35,7 @@ export function MemberStack(): ReactElement {
         <Stack.Screen name="FollowList" component={FollowListScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="BlockList" component={BlockListScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="DataExport" component={DataExportScreen} />
         <Stack.Screen

@@ -31,7 +31,7 @@ export type RootParams = {
   FollowList: { userId: string; kind: 'followers' | 'following' };
   EditProfile: undefined;
   Settings: undefined;
-  BlockedUsers: undefined;
+  BlockList: undefined;
   Reports: undefined;
   DataExport: undefined;
   AccountDeletion: undefined;

@@ -8,14 +8,14 @@ import { useOpenPage } from '../../hooks/useOpenPage';
 import { useTheme } from '../../styles/useTheme';
 import { PushSettings } from './components/PushSettings';
 import { SettingsGroup } from './components/SettingsGroup';
-import { SettingsRow } from './components/SettingsRow';
+import { OptionRow } from './components/OptionRow';
 import { SignOutDialog } from './components/SignOutDialog';
 
 const SAFETY_ROWS = [
   {
     icon: 'account-cancel-outline',
     label: 'Blocked people',
-    screen: 'BlockedUsers',
+    screen: 'BlockList',
   },
   { icon: 'flag-outline', label: 'My reports', screen: 'Reports' },
   { icon: 'download-outline', label: 'Download my data', screen: 'DataExport' },
@@ -50,7 +50,7 @@ export function SettingsScreen(): ReactElement {
         <PushSettings />
         <SettingsGroup title="Privacy and safety">
           {SAFETY_ROWS.map(({ screen, ...row }) => (
-            <SettingsRow
+            <OptionRow
               key={screen}
               {...row}
               onPress={() => navigation.navigate(screen)}
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
         </SettingsGroup>
         <SettingsGroup title="About">
           {PAGE_ROWS.map(({ path, ...row }) => (
-            <SettingsRow
+            <OptionRow
               key={path}
               role="link"
               {...row}
@@ -68,13 +68,13 @@ export function SettingsScreen(): ReactElement {
           ))}
         </SettingsGroup>
         <SettingsGroup title="Account">
-          <SettingsRow
+          <OptionRow
             icon="logout"
             label="Sign out"
             trailing={null}
             onPress={() => setIsConfirmingSignOut(true)}
           />
-          <SettingsRow
+          <OptionRow
             icon="trash-can-outline"
             label="Delete account"
             isDestructive

@@ -1,7 +1,7 @@
 import { useMemo, useRef, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapViewHandle } from '../../../device/map';
+import type { MapController } from '../../../device/map';
 import { useAppStore } from '../../../store/hooks';
 import { computeGlobeZoom, fitCamera } from '../../../utils/bounds';
 import { MAX_CLUSTER_ZOOM } from '../../../utils/clustering';
@@ -15,7 +15,7 @@ const FREE_WIDTH_RATIO = 0.6;
 const FREE_HEIGHT_RATIO = 0.4;
 
 export interface MapCameraControls {
-  mapRef: RefObject<MapViewHandle | null>;
+  mapRef: RefObject<MapController | null>;
   /** The last resting position, or the globe before the first. */
   getCamera(): MapCamera;
   showStreetsAt(center: Coordinate): void;
@@ -35,7 +35,7 @@ export function useMapCamera(): MapCameraControls {
   const store = useAppStore();
   const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 0 : FLIGHT_DURATION_MS;
-  const mapRef = useRef<MapViewHandle>(null);
+  const mapRef = useRef<MapController>(null);
 
   return useMemo(() => {
     const globeZoom = computeGlobeZoom(width * 1.15);

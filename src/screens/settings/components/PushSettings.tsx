@@ -10,7 +10,7 @@ import { useToast } from '../../../components/Toast';
 import { usePermission } from '../../../hooks/usePermission';
 import { useTheme } from '../../../styles/useTheme';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
+import { OptionRow } from './OptionRow';
 import { SwitchIndicator } from './SwitchIndicator';
 
 const TITLE = 'Notifications';
@@ -36,7 +36,7 @@ function PushSwitch({ user }: { user: OwnUser }): ReactElement {
   return (
     <View style={tw`gap-2`}>
       <SettingsGroup title={TITLE}>
-        <SettingsRow
+        <OptionRow
           role="switch"
           aria-checked={isEnabled}
           icon="bell-outline"
@@ -70,7 +70,7 @@ export function PushSettings(): ReactElement {
   }
   return (
     <SettingsGroup title={TITLE}>
-      <SettingsRow
+      <OptionRow
         aria-label={isFetching ? LABEL : `${LABEL} didn't load. Retry`}
         icon="bell-outline"
         label={LABEL}

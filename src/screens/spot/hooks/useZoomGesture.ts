@@ -15,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../../../styles/theme';
 
 const MAX_SCALE = 5;
-const DOUBLE_TAP_SCALE = 2.5;
+const CLOSE_UP_SCALE = 2.5;
 const DISMISS_DISTANCE = 120;
 const TIMING = { duration: MOTION_DURATION_MS };
 
@@ -76,7 +76,7 @@ export function useZoomGesture(
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     onActivate: ({ x, y }) => {
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const targetScale = scale.get() > 1 ? 1 : CLOSE_UP_SCALE;
       settleAt(
         targetScale,
         (x - width / 2) * (1 - targetScale),

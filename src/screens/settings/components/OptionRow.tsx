@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTheme } from '../../../styles/useTheme';
 
-interface SettingsRowProps extends TouchableProps {
+interface OptionRowProps extends TouchableProps {
   icon: IconName;
   label: string;
   isDestructive?: boolean;
@@ -13,13 +13,13 @@ interface SettingsRowProps extends TouchableProps {
   trailing?: ReactNode;
 }
 
-export function SettingsRow({
+export function OptionRow({
   icon,
   label,
   isDestructive,
   trailing = <Icon name="chevron-right" size={22} color="foreground-muted" />,
   ...touchableProps
-}: SettingsRowProps): ReactElement {
+}: OptionRowProps): ReactElement {
   const { tw } = useTheme();
   const hasLargeText = useHasLargeText();
   const color = isDestructive ? 'danger' : 'foreground';

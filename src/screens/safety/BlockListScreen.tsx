@@ -13,7 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTheme } from '../../styles/useTheme';
 import { BlockedUserRow } from './components/BlockedUserRow';
 
-export function BlockedUsersScreen(): ReactElement {
+export function BlockListScreen(): ReactElement {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
