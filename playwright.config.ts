@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import { findChromium } from './e2e/support/chromium';
 import {
@@ -6,26 +6,42 @@ import {
   PREVIEW_URL,
   STATE_DIRECTORY,
 } from './e2e/support/environment';
+import type { PhoneOptions } from './e2e/support/fixtures';
 
-const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
+const MEDIUM_PHONE = { width: 390, height: 844 };
+const LARGE_PHONE = { width: 430, height: 932 };
 
-const screenshotProjects = (['light', 'dark'] as const).flatMap(colorScheme =>
-  [LARGE_PHONE, SMALL_PHONE].map(viewport => ({
-    name: `${colorScheme}.${viewport.width}x${viewport.height}`,
+function createScreenshotProject(
+  colorScheme: 'dark' | 'light',
+  viewport: ViewportSize,
+  textSizePercent = 100,
+) {
+  const suffix = textSizePercent === 100 ? '' : `.text${textSizePercent}`;
+  return {
+    name: `${colorScheme}.${viewport.width}x${viewport.height}${suffix}`,
     testDir: 'e2e/screenshots',
-    use: { colorScheme, viewport, deviceScaleFactor: 2 },
-  })),
-);
+    use: { colorScheme, viewport, textSizePercent, deviceScaleFactor: 2 },
+  };
+}
+
+const screenshotProjects = [
+  createScreenshotProject('light', MEDIUM_PHONE),
+  createScreenshotProject('dark', MEDIUM_PHONE),
+  createScreenshotProject('light', SMALL_PHONE),
+  createScreenshotProject('dark', SMALL_PHONE),
+  createScreenshotProject('dark', LARGE_PHONE),
+  createScreenshotProject('light', SMALL_PHONE, 200),
+];
 
 const testProject = {
   name: 'e2e',
   testDir: 'e2e',
   testIgnore: '**/e2e/screenshots/**',
-  use: { viewport: LARGE_PHONE },
+  use: { viewport: MEDIUM_PHONE },
 };
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   projects: IS_SCREENSHOT_SUITE ? screenshotProjects : [testProject],
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: path.join(STATE_DIRECTORY, 'results'),

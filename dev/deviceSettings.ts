@@ -27,6 +27,8 @@ export interface DeviceSettings extends PermissionSettings {
   cameras: 'both' | 'back_only' | 'none';
   cameraFault: 'none' | 'unavailable' | 'interrupted';
   isStorageFull: boolean;
+  /** Applies from the next launch. */
+  textSizePercent: number;
   /** `blank` has a camera and markers but no tiles, which are slow to draw without a GPU. */
   map: 'available' | 'blank' | 'tile_failure' | 'token_missing';
   /** The account that Apple and Google sign in. An empty string cancels the sign-in. */
@@ -46,6 +48,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   cameras: 'both',
   cameraFault: 'none',
   isStorageFull: false,
+  textSizePercent: 100,
   map: 'available',
   socialEmail: 'social@example.com',
 };

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { updateSettings, useSettings } from '../settingsStore';
 import { Choice } from './Choice';
 import { HardwareControls } from './HardwareControls';
 import { LocationControls } from './LocationControls';
@@ -10,12 +11,15 @@ const SCREEN_SIZES = {
   '390x844': '390 × 844',
   '430x932': '430 × 932',
 };
+const TEXT_SIZES = { 100: '100%', 135: '135%', 200: '200%' };
+
 type ScreenSize = keyof typeof SCREEN_SIZES;
 
 export function PreviewPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [screenSize, setScreenSize] = useState<ScreenSize>('390x844');
   const [link, setLink] = useState('hereabouts://s/');
+  const { textSizePercent } = useSettings();
   const [width, height] = screenSize.split('x');
 
   const getPhoneWindow = (): Window | null | undefined =>
@@ -23,6 +27,11 @@ export function PreviewPage(): ReactElement {
 
   function launchApp(search = ''): void {
     getPhoneWindow()?.location.replace(`/phone.html${search}`);
+  }
+
+  function changeTextSize(percentText: string): void {
+    updateSettings({ textSizePercent: Number(percentText) });
+    launchApp();
   }
 
   async function reinstallApp(): Promise<void> {
@@ -65,6 +74,12 @@ export function PreviewPage(): ReactElement {
             value={screenSize}
             options={SCREEN_SIZES}
             onChange={setScreenSize}
+          />
+          <Choice<string>
+            label="Text size"
+            value={String(textSizePercent)}
+            options={TEXT_SIZES}
+            onChange={changeTextSize}
           />
           <div className="buttons">
             <button onClick={() => launchApp()}>Restart</button>

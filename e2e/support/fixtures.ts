@@ -6,18 +6,25 @@ import { Phone } from './phone';
 import { saveAuditedScreenshot } from './screenshot';
 import { restoreSnapshot } from './snapshot';
 
-interface Fixtures {
+export interface PhoneOptions {
+  /** The system's text size setting. */
+  textSizePercent: number;
+}
+
+interface Fixtures extends PhoneOptions {
   cleanServerState: void;
   consoleErrors: ConsoleErrors;
   /** The phone whose page is `page`. */
   phone: Phone;
   /** Another phone, with its own storage. Its page also serves as a signed-out browser. */
   secondPhone: Phone;
-  /** Writes screenshots/<name>.<colour scheme>.<size>.png and audits accessibility. */
+  /** Writes screenshots/<name>.<project>.png, and audits its layout and accessibility. */
   saveScreenshot(name: string, page?: Page): Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
+  textSizePercent: [100, { option: true }],
+
   cleanServerState: [
     async ({}, provide) => {
       // A request of the previous test that is still running can abort the restore.
@@ -39,12 +46,13 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  phone: ({ page }, provide) => provide(new Phone(page)),
+  phone: ({ page, textSizePercent }, provide) =>
+    provide(new Phone(page, textSizePercent)),
 
-  async secondPhone({ browser, consoleErrors }, provide) {
+  async secondPhone({ browser, consoleErrors, textSizePercent }, provide) {
     const context = await browser.newContext();
     consoleErrors.watch(context);
-    await provide(new Phone(await context.newPage()));
+    await provide(new Phone(await context.newPage(), textSizePercent));
     await context.close();
   },
 

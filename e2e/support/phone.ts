@@ -24,7 +24,10 @@ export interface LaunchOptions {
 
 /** One simulated phone: a browser context that shows dev/phone.html. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly textSizePercent: number,
+  ) {}
 
   async launch({
     member,
@@ -44,6 +47,7 @@ export class Phone {
       DEVICE_SETTINGS_KEY,
       JSON.stringify({
         map: IS_SCREENSHOT_SUITE ? 'available' : 'blank',
+        textSizePercent: this.textSizePercent,
         ...device,
       }),
     );

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type Axe from 'axe-core';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../../scripts/dev/serverCommands';
+import { findLayoutProblems } from './layout';
 
 declare const axe: typeof Axe;
 
@@ -44,7 +45,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
     .filter(violation => !COVERED_MODAL_VIOLATION.test(violation));
 }
 
-/** Writes screenshots/<fileName>.png. A serious accessibility violation fails the test at its end. */
+/** Writes screenshots/<fileName>.png. A layout problem or a serious accessibility violation fails the test at its end. */
 export async function saveAuditedScreenshot(
   page: Page,
   fileName: string,
@@ -55,5 +56,8 @@ export async function saveAuditedScreenshot(
   });
   expect
     .soft(await findAccessibilityViolations(page), `axe-core on ${fileName}`)
+    .toEqual([]);
+  expect
+    .soft(await findLayoutProblems(page), `layout of ${fileName}`)
     .toEqual([]);
 }
