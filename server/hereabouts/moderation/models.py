@@ -75,7 +75,7 @@ class ModerationAction(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     action_type: Mapped[ActionType]
-    target_id: Mapped[UUID | None]
+    target_id: Mapped[UUID | None] = mapped_column(index=True)
     """The report, spot, comment or user that `action_type` names."""
     subject_user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

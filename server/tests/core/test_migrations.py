@@ -16,6 +16,12 @@ MEMBER_ROWS = """
         following_count, notify_enabled, is_hidden, created_at)
     SELECT id, 'trail_ana', 'Ana', 'ana', '', 0, 0, 0, true, false, now() FROM accounts
 """
+UNINDEXED_FOREIGN_KEYS = """
+    SELECT conname FROM pg_constraint
+    WHERE contype = 'f' AND NOT EXISTS (
+        SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = conkey[1] AND indpred IS NULL
+    )
+"""
 
 
 @pytest.fixture
@@ -31,6 +37,11 @@ def test_migrations_produce_the_schema_of_the_models(app):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+def test_every_foreign_key_has_an_index(app):
+    with app.app_context():
+        assert db.session.scalars(text(UNINDEXED_FOREIGN_KEYS)).all() == []
 
 
 def test_upgrade_keeps_the_rows_of_the_first_revision(unmigrated_app):
