@@ -84,7 +84,7 @@ export function MapView({
 
   const attributionStyle = { bottom: attributionInset };
   return (
-    <div className="fill map" data-testid="map" data-style={mapStyle}>
+    <div className="fill map" data-testid="map">
       <div ref={containerRef} />
       <div className="map-attribution" style={attributionStyle} />
       <MapContext value={map}>{children}</MapContext>
