@@ -50,8 +50,12 @@ class Spot(Base):
             name="counts_not_negative",
         ),
         UniqueConstraint("author_id", "idempotency_key"),
-        # `status` lets the feed choose its spots without reading the table.
-        Index("ix_spots_timeline", "author_id", "created_at", "id", postgresql_include=["status"]),
+        # Without reading the table, the feed filters by `status` and the map by `lat` and `lng`.
+        Index(
+            "ix_spots_author_timeline",
+            *("author_id", "created_at", "id", "lat", "lng"),
+            postgresql_include=["status"],
+        ),
         *map(build_cell_index, range(1, MAX_CELL_PRECISION + 1)),
     )
 

@@ -172,6 +172,18 @@ def test_pins_require_a_token(client):
     assert client.get("/spots?geohashes=d").status_code == 401
 
 
+def test_own_spots_outside_the_box_are_not_read(app, ana, insert_spots):
+    insert_spots(*(build_spot_row(ana, index, lat=-30) for index in range(2000)))
+    query = PinQuery(geohashes="dp3", bbox="-87.8,41.8,-87.65,42", own_spots_only=True)
+    with app.app_context():
+        db.session.execute(text("ANALYZE spots"))
+        initial_count = count_spot_rows_read()
+
+        fetch_pin_list_json(ana.id, query)
+
+        assert count_spot_rows_read() == initial_count
+
+
 def test_query_stops_reading_at_the_cap(app, ana, insert_spots):
     insert_spots(*(build_spot_row(ana, index, lng=index % 360 - 180) for index in range(2000)))
     with app.app_context():
