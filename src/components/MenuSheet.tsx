@@ -38,14 +38,14 @@ export function MenuSheet({
       height={items.length * ROW_HEIGHT + CANCEL_HEIGHT}
       onClosed={onClosed}
     >
-      <ScrollView contentContainerStyle={tw`px-5`}>
+      <ScrollView contentContainerStyle={tw`grow px-5`}>
         {items.map(item => {
           const color = item.isDestructive ? 'danger' : 'foreground';
           return (
             <Touchable
               key={item.label}
               onPress={() => sheetRef.current?.close(item.onPress)}
-              style={tw`flex-row items-center gap-4 min-h-14 px-1 py-1.5`}
+              style={tw`grow flex-row items-center gap-4 min-h-14 px-1 py-1.5`}
             >
               <Icon name={item.icon} color={color} />
               <AppText weight="medium" color={color} style={tw`flex-1 min-w-0`}>

@@ -23,6 +23,7 @@ import { MapEmptyCard } from './components/MapEmptyCard';
 import { MapModal, type MapModalState } from './components/MapModal';
 import { MapOverlay } from './components/MapOverlay';
 import { MapStatus } from './components/MapStatus';
+import { MapUnavailableCard } from './components/MapUnavailableCard';
 import { PinMarkers } from './components/PinMarkers';
 import { PositionMarker } from './components/PositionMarker';
 import { SpotsInViewButton } from './components/SpotsInViewButton';
@@ -85,20 +86,34 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
     }
   }
 
+  function renderCard(): ReactElement | null {
+    if (!map.isConfigured) {
+      return <MapUnavailableCard />;
+    }
+    return pins.isEmpty && uploadsInView.length === 0 ? (
+      <MapEmptyCard
+        isWholeWorld={viewportState.settledBounds === WORLD_BOUNDS}
+        onZoomOut={camera.zoomOut}
+      />
+    ) : null;
+  }
+
   return (
     <View style={tw`flex-1 bg-surface-secondary`}>
-      <MapCanvas
-        key={tiles.attemptCount}
-        camera={camera}
-        onMoveStart={viewportState.onMoveStart}
-        onMoveEnd={viewportState.onMoveEnd}
-        onLoad={tiles.onLoad}
-        onLoadError={tiles.onLoadError}
-      >
-        {position && <PositionMarker position={position} />}
-        <PendingSpotMarkers uploads={uploadsInView} />
-        <PinMarkers clusters={pins.clusters} onPress={openCluster} />
-      </MapCanvas>
+      {map.isConfigured && (
+        <MapCanvas
+          key={tiles.attemptCount}
+          camera={camera}
+          onMoveStart={viewportState.onMoveStart}
+          onMoveEnd={viewportState.onMoveEnd}
+          onLoad={tiles.onLoad}
+          onLoadError={tiles.onLoadError}
+        >
+          {position && <PositionMarker position={position} />}
+          <PendingSpotMarkers uploads={uploadsInView} />
+          <PinMarkers clusters={pins.clusters} onPress={openCluster} />
+        </MapCanvas>
+      )}
       <MapOverlay
         header={
           <TimeFilterBar
@@ -138,16 +153,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
             <MapButtons isLocating={isLocating} onLocate={showOwnPosition} />
           )
         }
-        center={
-          map.isConfigured &&
-          pins.isEmpty &&
-          uploadsInView.length === 0 && (
-            <MapEmptyCard
-              isWholeWorld={viewportState.settledBounds === WORLD_BOUNDS}
-              onZoomOut={camera.zoomOut}
-            />
-          )
-        }
+        center={renderCard()}
         footer={
           <>
             <SpotsInViewButton

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/device';
-import { NETWORK_FAILURE } from '../../fakes/server';
+import { createDeferredRoute, NETWORK_FAILURE } from '../../fakes/server';
 import { buildOwnUser } from '../../support/builders';
-import { advanceTime, pressButton, setForeground } from '../../support/capture';
+import {
+  advanceTime,
+  pressButton,
+  setForeground,
+} from '../../support/interactions';
 import { renderSettings } from '../../support/settings';
-import { createDeferredRoute } from '../../support/social';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -100,7 +103,7 @@ test('a setting that failed to load offers Retry', async () => {
   });
   server.routes['GET /me'] = { data: buildOwnUser() };
 
-  await pressButton("Push notifications didn't load. Retry");
+  await pressButton('Retry');
 
   expect(getSwitch()).toBeChecked();
 });

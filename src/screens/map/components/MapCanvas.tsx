@@ -1,6 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
 import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { useDevice } from '../../../device/DeviceContext';
 import type { MapViewProps } from '../../../device/map';
@@ -21,31 +19,18 @@ interface MapCanvasProps extends Pick<
   children: ReactNode;
 }
 
-/** The map itself, or an explanation in a build that has no access token. */
 export function MapCanvas({
   camera,
   ...viewProps
 }: MapCanvasProps): ReactElement {
   const { map } = useDevice();
-  const { tw, colorScheme } = useTheme();
+  const { colorScheme } = useTheme();
   const bottomInset = useBottomInset();
   const mapStyle = useAppSelector(state => state.preferences.mapStyle);
   const [initialCamera] = useState(camera.getCamera);
   const isOverSpace = useAppSelector(
     state => (state.preferences.camera?.zoom ?? 0) < MAX_SPACE_ZOOM,
   );
-
-  if (!map.isConfigured) {
-    return (
-      <View style={tw`absolute inset-0 bg-surface`}>
-        <EmptyState
-          icon="map-outline"
-          title="The map isn't available"
-          description="This version of the app can't draw it. You can still browse and post spots."
-        />
-      </View>
-    );
-  }
 
   return (
     <>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { usePushSetting } from '../../../api/account';
 import { describeError } from '../../../api/errorMessages';
 import { useOwnUser, type OwnUser } from '../../../api/me';
-import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { Spinner } from '../../../components/Spinner';
 import { useToast } from '../../../components/Toast';
@@ -68,24 +67,20 @@ export function PushSettings(): ReactElement {
   if (user) {
     return <PushSwitch user={user} />;
   }
-  return (
+  return isFetching ? (
     <SettingsGroup title={TITLE}>
       <OptionRow
-        aria-label={isFetching ? LABEL : `${LABEL} didn't load. Retry`}
         icon="bell-outline"
         label={LABEL}
-        disabled={isFetching}
-        trailing={
-          isFetching ? (
-            <Spinner />
-          ) : (
-            <AppText weight="semibold" color="accent-foreground">
-              Retry
-            </AppText>
-          )
-        }
-        onPress={() => refetch()}
+        disabled
+        trailing={<Spinner />}
       />
     </SettingsGroup>
+  ) : (
+    <Notice
+      icon="bell-alert-outline"
+      text="Your notification setting didn't load."
+      action={{ label: 'Retry', onPress: () => refetch() }}
+    />
   );
 }
