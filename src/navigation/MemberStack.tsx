@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useOwnUser } from '../api/me';
 import { CapturePreviewScreen } from '../screens/camera/CapturePreviewScreen';
 import { usePushRegistration } from '../notifications/usePushRegistration';
 import { useRealtimeUpdates } from '../notifications/useRealtimeUpdates';
@@ -18,6 +19,8 @@ import { Stack, useStackOptions } from './Stack';
 
 export function MemberStack(): ReactElement {
   const stackOptions = useStackOptions();
+  // Stores the profile before its first visit, which may be offline.
+  useOwnUser();
   useRealtimeUpdates();
   usePushRegistration();
   return (

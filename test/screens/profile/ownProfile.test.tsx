@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { NETWORK_FAILURE } from '../../fakes/server';
+import { advanceTime, openTab } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+
+test('the profile opens offline on its first visit', async () => {
+  const { server } = await renderApp();
+  await advanceTime();
+  server.routes['GET /me'] = NETWORK_FAILURE;
+
+  await openTab('Profile');
+
+  expect(screen.getByText('@trail_ana')).toBeVisible();
+});
