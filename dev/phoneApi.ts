@@ -5,12 +5,11 @@ import type { DeviceSettings } from './deviceSettings';
 
 /** What the app has asked of the device since the last restart. */
 export interface DeviceLog {
-  compressions: { inputBytes: number; outputBytes: number }[];
+  compressionInputSizesBytes: number[];
   notifications: LocalNotification[];
-  recordedErrors: string[];
-  recordingDurationsSec: number[];
   settingsOpenCount: number;
   sharedUrls: string[];
+  uploadSizesBytes: number[];
 }
 
 export interface MapState extends MapViewport {

@@ -14,7 +14,7 @@ import {
   postFirstSpot,
   takePhoto,
 } from './support/capture';
-import { findButton } from './support/locators';
+import { findButton, openTab } from './support/locators';
 import { findEmptyMapMessage } from './support/map';
 import { signInWithCode } from './support/onboarding';
 import { signOut } from './support/settings';
@@ -80,7 +80,8 @@ test('acceptance check 3: a posted photo is an orange pin at the device position
   expect(await member.listSpots()).toMatchObject([
     { ...LINCOLN_PARK, caption: 'Last of the snow.', mediaType: 'photo' },
   ]);
-  expect(await member.fetchSpotCount()).toBe(1);
+  await openTab(page, 'Profile');
+  await expect(findButton(page, '1 spot')).toBeVisible();
 });
 
 test('acceptance check 4: a 20 s hold posts a compressed clip of at most 15 s as a purple pin', async ({
@@ -105,9 +106,10 @@ test('acceptance check 4: a 20 s hold posts a compressed clip of at most 15 s as
   expect(spot.durationSec).toBeGreaterThan(14);
   expect(spot.durationSec).toBeLessThanOrEqual(15);
   expect(listStreamTypes(spot.mediaUrl)).toEqual(['video', 'audio']);
-  const [compression] = (await phone.readLog()).compressions;
-  const servedFile = await (await fetch(spot.mediaUrl)).blob();
-  expect(servedFile.size).toBeLessThan(compression.inputBytes);
+  const log = await phone.readLog();
+  expect(log.uploadSizesBytes[0]).toBeLessThan(
+    log.compressionInputSizesBytes[0],
+  );
 });
 
 test('acceptance check 11: a spot posted in airplane mode uploads when the network returns', async ({

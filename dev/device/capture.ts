@@ -2,7 +2,6 @@ import type { CameraFacing, Recording } from '../../src/device/camera';
 import { DeviceError } from '../../src/device/errors';
 import { SCENE_FILE_NAMES } from '../cameraScenes';
 import { getSettings } from '../settingsStore';
-import { deviceLog } from './deviceLog';
 import { assertFreeStorage, createFile } from './temporaryFiles';
 import { requestClip } from './videoEncoder';
 
@@ -64,7 +63,6 @@ export function startRecording(
       Math.max(elapsedSec, MIN_CLIP_DURATION_SEC),
       maxDurationSec,
     );
-    deviceLog.recordingDurationsSec.push(durationSec);
     return createFile(
       await requestClip(
         `record?facing=${facing}&hasAudio=${hasAudio}&durationSec=${durationSec}`,

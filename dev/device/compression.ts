@@ -6,10 +6,7 @@ import { requestClip } from './videoEncoder';
 
 function saveOutput(input: Blob, output: Blob): string {
   assertFreeStorage();
-  deviceLog.compressions.push({
-    inputBytes: input.size,
-    outputBytes: output.size,
-  });
+  deviceLog.compressionInputSizesBytes.push(input.size);
   return createFile(output);
 }
 

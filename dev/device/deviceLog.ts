@@ -1,10 +1,9 @@
 import type { DeviceLog } from '../phoneApi';
 
 export const deviceLog: DeviceLog = {
-  compressions: [],
+  compressionInputSizesBytes: [],
   notifications: [],
-  recordedErrors: [],
-  recordingDurationsSec: [],
   settingsOpenCount: 0,
   sharedUrls: [],
+  uploadSizesBytes: [],
 };

@@ -72,7 +72,6 @@ export const socialSignIn: SocialSignInService = {
 
 export const crashReporting: CrashReportingService = {
   recordError(error) {
-    deviceLog.recordedErrors.push(error.message);
     console.warn('Crash report:', error);
   },
 };

@@ -1,6 +1,7 @@
 import { DeviceError } from '../../src/device/errors';
 import type { UploadRequest, UploadResponse } from '../../src/device/files';
 import { subscribeToSettings } from '../settingsStore';
+import { deviceLog } from './deviceLog';
 import { isDisconnected } from './network';
 import { readFile } from './temporaryFiles';
 
@@ -17,8 +18,10 @@ export async function upload({
   signal,
   onProgress,
 }: UploadRequest): Promise<UploadResponse> {
+  const file = new Blob([readFile(fileUri)], { type: mimeType });
+  deviceLog.uploadSizesBytes.push(file.size);
   const form = new FormData();
-  form.append('file', new Blob([readFile(fileUri)], { type: mimeType }));
+  form.append('file', file);
   const request = new XMLHttpRequest();
   let unsubscribe = (): void => {};
 

@@ -26,7 +26,6 @@ export function showBanner({ title, body, onPress }: BannerContent): void {
     createElement('strong', { textContent: title }),
     createElement('span', { textContent: body }),
   );
-  banner.dataset.testid = 'system-banner';
   document.body.append(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }

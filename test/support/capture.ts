@@ -78,12 +78,3 @@ export async function renderPreview() {
   await pressButton('Take photo');
   return fixture;
 }
-
-// Aliases of helpers that other modules define.
-export {
-  advanceTime,
-  answerDialog,
-  getButton,
-  pressButton,
-  setForeground,
-} from './interactions';

@@ -86,10 +86,3 @@ export async function renderMap(
   await advanceTime(10);
   return app;
 }
-
-// Aliases of helpers that other modules define.
-export { advanceTime } from './interactions';
-
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}

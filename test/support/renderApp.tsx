@@ -5,7 +5,7 @@ import { createFakeDevice } from '../fakes/device';
 import { installFakeServer } from '../fakes/server';
 import { API_BASE_URL, OWN_USER_ID } from './builders';
 
-export const MEMBER_SESSION = { token: 'member-token', userId: OWN_USER_ID };
+const MEMBER_SESSION = { token: 'member-token', userId: OWN_USER_ID };
 
 /** Renders the whole app on fake device services and a fake server, as a member by default. */
 export async function renderApp({

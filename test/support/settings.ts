@@ -24,11 +24,3 @@ export async function renderSettings(options = {}) {
   await advanceTime();
   return app;
 }
-
-// Aliases of helpers that other modules define.
-export {
-  finishDismissal,
-  listPresentedModals,
-  openTab as selectTab,
-  selectMenuItem,
-} from './interactions';

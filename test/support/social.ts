@@ -2,7 +2,7 @@ import { buildSpotLink } from '../../src/utils/links';
 import { createFakeDevice } from '../fakes/device';
 import { buildPageReply } from '../fakes/server';
 import { buildSpot, OWN_USER_ID } from './builders';
-import { finishDismissal, openTab, pressButton } from './interactions';
+import { openTab } from './interactions';
 import { renderApp } from './renderApp';
 
 /** Starts the app from a link to `spot`. */
@@ -34,19 +34,4 @@ export async function renderFeed(spots, routes = {}) {
   await openTab('Profile');
   await openTab('Feed');
   return app;
-}
-
-// Aliases of helpers that other modules define.
-export { buildPageReply, createDeferredRoute } from '../fakes/server';
-export { buildComment, buildNotification } from './builders';
-export {
-  findButton,
-  openTab,
-  pressButton,
-  scrollIntoView,
-} from './interactions';
-
-export async function selectMenuItem(name) {
-  await pressButton(name);
-  await finishDismissal();
 }

@@ -25,7 +25,11 @@ function submitProfile({ bio = '', acceptsTerms = true } = {}) {
   typeInto('Display name', 'Ana');
   typeInto('Bio', bio);
   if (acceptsTerms) {
-    fireEvent.press(screen.getByRole('checkbox'));
+    fireEvent.press(
+      screen.getByRole('checkbox', {
+        name: 'I am 13 or older and accept the Terms.',
+      }),
+    );
   }
   fireEvent.press(screen.getByRole('button', { name: 'Open the map' }));
 }

@@ -6,7 +6,7 @@ import { createFakeCamera } from '../../fakes/camera';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeDisk } from '../../fakes/files';
 import { API_BASE_URL } from '../../support/builders';
-import { advanceTime, pressButton } from '../../support/capture';
+import { advanceTime, pressButton } from '../../support/interactions';
 
 async function renderAvatarCamera(cameraStatus = 'granted') {
   const disk = createFakeDisk();

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceError } from '../../../src/device/errors';
+import { renderCamera } from '../../support/capture';
 import {
   advanceTime,
   getButton,
   pressButton,
-  renderCamera,
   setForeground,
-} from '../../support/capture';
+} from '../../support/interactions';
 
 const getCameraProps = () =>
   screen.getByTestId('camera', { includeHiddenElements: true }).props;
@@ -185,19 +185,24 @@ test('full storage is explained', async () => {
   expect(screen.getByText('Your phone is out of storage')).toBeVisible();
 });
 
-test('flipping resets the zoom, and drops a flash that the lens lacks', async () => {
+test('flipping resets the zoom', async () => {
   await renderCamera();
-  await pressButton('Turn flash on');
   await pressButton('Zoom 1×');
-  expect(getCameraProps()).toMatchObject({ isFlashEnabled: true, zoom: 2 });
+  expect(getCameraProps()).toMatchObject({ zoom: 2 });
 
   await pressButton('Flip camera');
 
-  expect(getCameraProps()).toMatchObject({
-    facing: 'front',
-    isFlashEnabled: false,
-    zoom: 1,
-  });
+  expect(getCameraProps()).toMatchObject({ facing: 'front', zoom: 1 });
+});
+
+test('flipping drops a flash that the other lens lacks', async () => {
+  await renderCamera();
+  await pressButton('Turn flash on');
+  expect(getCameraProps()).toMatchObject({ isFlashEnabled: true });
+
+  await pressButton('Flip camera');
+
+  expect(getCameraProps()).toMatchObject({ isFlashEnabled: false });
 });
 
 test('the GPS pill stops showing a fix once it is stale', async () => {

@@ -2,15 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { DeviceError } from '../../../src/device/errors';
 import {
-  advanceTime,
-  answerDialog,
-  getButton,
   openCamera,
   postFirstSpot,
-  pressButton,
   renderCamera,
   renderPreview,
 } from '../../support/capture';
+import {
+  advanceTime,
+  answerDialog,
+  getButton,
+  pressButton,
+} from '../../support/interactions';
 
 const WAITING_TEXT = 'Waiting for GPS. Spots need your location.';
 const EMOJI = '\u{1F3D4}';

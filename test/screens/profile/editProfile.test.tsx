@@ -2,15 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../fakes/camera';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeDisk, toUploadResponse } from '../../fakes/files';
-import { buildErrorReply, NETWORK_FAILURE } from '../../fakes/server';
-import { API_BASE_URL, buildOwnUser } from '../../support/builders';
-import { advanceTime, answerDialog, pressButton } from '../../support/capture';
 import {
+  buildErrorReply,
+  createDeferredRoute,
+  NETWORK_FAILURE,
+} from '../../fakes/server';
+import { API_BASE_URL, buildOwnUser } from '../../support/builders';
+import {
+  advanceTime,
+  answerDialog,
   finishDismissal,
-  renderProfileTab,
+  pressButton,
   selectMenuItem,
-} from '../../support/settings';
-import { createDeferredRoute } from '../../support/social';
+} from '../../support/interactions';
+import { renderProfileTab } from '../../support/settings';
 
 const PHOTO_URL = `${API_BASE_URL}/media/0/photo.jpg`;
 
@@ -67,7 +72,7 @@ async function saveProfile(buttonName = 'Save') {
   await advanceTime();
 }
 
-test('Save sends only the changed fields and closes the form', async () => {
+test('Save sends only the changed fields', async () => {
   const { getSavedFields } = await renderEditProfile({
     user: { photoUrl: PHOTO_URL },
   });
@@ -76,6 +81,14 @@ test('Save sends only the changed fields and closes the form', async () => {
   await saveProfile();
 
   expect(getSavedFields()).toEqual({ bio: 'Early light.' });
+});
+
+test('Save closes the form', async () => {
+  await renderEditProfile();
+  await editField('Bio', 'Early light.');
+
+  await saveProfile();
+
   expect(screen.queryByLabelText('Bio')).toBeNull();
 });
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import * as spotActions from '../../../src/screens/spot/components/SpotActions';
+import { buildPageReply } from '../../fakes/server';
 import { buildSpot } from '../../support/builders';
 import {
-  buildPageReply,
   findButton,
   openTab,
   pressButton,
-  renderFeed,
   scrollIntoView,
-} from '../../support/social';
+} from '../../support/interactions';
+import { renderFeed } from '../../support/social';
 
 const PHOTOS = [1, 2, 3].map(count =>
   buildSpot({

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildErrorReply } from '../../fakes/server';
+import {
+  buildErrorReply,
+  buildPageReply,
+  createDeferredRoute,
+} from '../../fakes/server';
 import {
   buildOwnUser,
   buildSpot,
@@ -7,14 +11,8 @@ import {
   OTHER_USER_ID,
   OWN_USER_ID,
 } from '../../support/builders';
+import { findButton, openTab, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import {
-  buildPageReply,
-  createDeferredRoute,
-  findButton,
-  openTab,
-  pressButton,
-} from '../../support/social';
 
 const USER_ROUTE = `GET /users/${OTHER_USER_ID}`;
 const FOLLOW_ROUTE = `POST /users/${OTHER_USER_ID}/follow`;

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { reportUnauthorized } from '../../../src/api/client';
 import { loadSession } from '../../../src/auth/session';
-import { NETWORK_FAILURE } from '../../fakes/server';
+import { createDeferredRoute, NETWORK_FAILURE } from '../../fakes/server';
 import { OTHER_USER_ID, OWN_USER_ID } from '../../support/builders';
-import { advanceTime, pressButton } from '../../support/capture';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { createDeviceWithCaptures } from '../../support/queuedCapture';
 import { renderSettings } from '../../support/settings';
-import { createDeferredRoute } from '../../support/social';
 
 beforeEach(() => jest.useFakeTimers());
 

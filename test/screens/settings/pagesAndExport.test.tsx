@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildErrorReply } from '../../fakes/server';
 import { API_BASE_URL, buildOwnUser } from '../../support/builders';
-import { pressButton } from '../../support/capture';
+import { pressButton } from '../../support/interactions';
 import { renderSettings } from '../../support/settings';
 
 beforeEach(() => jest.useFakeTimers());

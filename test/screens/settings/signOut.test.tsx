@@ -2,23 +2,24 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadSession } from '../../../src/auth/session';
 import { writeStoredValue } from '../../../src/store/storedValue';
 import { createFakeDevice } from '../../fakes/device';
-import { NETWORK_FAILURE } from '../../fakes/server';
+import { buildPageReply, NETWORK_FAILURE } from '../../fakes/server';
 import { getLatestSocket } from '../../fakes/socket';
 import {
+  buildNotification,
   buildOwnUser,
   buildSpot,
   OTHER_USER_ID,
   OWN_USER_ID,
 } from '../../support/builders';
-import { advanceTime, answerDialog, pressButton } from '../../support/capture';
+import {
+  advanceTime,
+  answerDialog,
+  openTab,
+  pressButton,
+} from '../../support/interactions';
 import { buildPin, buildPinReply, panMap } from '../../support/map';
 import { createDeviceWithCaptures } from '../../support/queuedCapture';
-import {
-  renderProfileTab,
-  renderSettings,
-  selectTab,
-} from '../../support/settings';
-import { buildNotification, buildPageReply } from '../../support/social';
+import { renderProfileTab, renderSettings } from '../../support/settings';
 
 /** Every value that belongs to the first user contains this marker. */
 const MARKER = 'first_user';
@@ -64,11 +65,11 @@ async function renderFirstUser() {
       ]),
     },
   });
-  await selectTab('Map');
+  await openTab('Map');
   panMap();
   await advanceTime(2000);
-  await selectTab('Notifications');
-  await selectTab('Profile');
+  await openTab('Notifications');
+  await openTab('Profile');
   await pressButton('Settings');
   await advanceTime(2000);
   expect(readScreenText()).toContain(MARKER);
@@ -100,12 +101,19 @@ async function signInSecondUser({ device, server }) {
   });
 }
 
-test('Sign out revokes the token and returns to sign-in', async () => {
-  const { server } = await renderSettings();
+test('Sign out returns to sign-in', async () => {
+  await renderSettings();
 
   await signOut();
 
   expect(screen.getByText('Send me a code')).toBeVisible();
+});
+
+test('Sign out revokes the token', async () => {
+  const { server } = await renderSettings();
+
+  await signOut();
+
   expect(
     server.getRequests('DELETE /auth/session')[0].headers.Authorization,
   ).toBe('Bearer member-token');
@@ -138,18 +146,25 @@ test('the next user sees nothing of the previous one on any tab', async () => {
   await signInSecondUser(app);
   await act(async () => panMap());
   for (const tabName of ['Search', 'Notifications', 'Profile', 'Map']) {
-    await selectTab(tabName);
+    await openTab(tabName);
 
     expect(readScreenText()).not.toContain(MARKER);
   }
 });
 
-test('sign-out closes the socket and clears displayed notifications', async () => {
-  const { device } = await renderSettings();
+test('sign-out closes the socket', async () => {
+  await renderSettings();
 
   await signOut();
 
   expect(getLatestSocket().disconnect).toHaveBeenCalled();
+});
+
+test('sign-out clears displayed notifications', async () => {
+  const { device } = await renderSettings();
+
+  await signOut();
+
   expect(device.localNotifications.cancelAll).toHaveBeenCalled();
 });
 
