@@ -12,6 +12,14 @@ test('sign-in', async ({ page, phone, saveScreenshot }) => {
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   await saveScreenshot('sign-in-invalid');
 
+  await phone.setDevice({ network: 'unreachable' });
+  await page.getByLabel('E-mail address').fill('ana@example.com');
+  await findButton(page, 'Send me a code').click();
+  await findButton(page, 'Retry').waitFor();
+  await saveScreenshot('sign-in-failed');
+
+  await phone.setDevice({ network: 'online' });
+  await page.getByLabel('E-mail address').clear();
   await requestCode(page, 'ana@example.com');
   await page.getByLabel('Sign-in code').fill('481');
   await saveScreenshot('sign-in-code');
@@ -19,6 +27,26 @@ test('sign-in', async ({ page, phone, saveScreenshot }) => {
   await page.getByLabel('Sign-in code').fill('481000');
   await expect(page.getByText("That code isn't right.")).toBeVisible();
   await saveScreenshot('sign-in-code-wrong');
+
+  await findButton(page, 'Resend code').hover({ timeout: 40_000 });
+  await saveScreenshot('sign-in-code-resend');
+
+  await findButton(page, 'Resend code').click();
+  await page.getByText('We sent you a new code.').waitFor();
+  await saveScreenshot('sign-in-code-resent');
+
+  await phone.setDevice({ network: 'unreachable' });
+  await page.getByLabel('Sign-in code').fill('481000');
+  await findButton(page, 'Retry').waitFor();
+  await saveScreenshot('sign-in-code-failed');
+});
+
+test('expired session', async ({ page, phone, saveScreenshot }) => {
+  const member = await signInSeededMember('trail_ana');
+  await member.call('DELETE', '/auth/session');
+  await phone.launch({ member });
+  await page.getByText('You were signed out.').waitFor();
+  await saveScreenshot('sign-in-expired');
 });
 
 test('profile setup', async ({ page, phone, saveScreenshot }) => {
@@ -38,6 +66,11 @@ test('profile setup', async ({ page, phone, saveScreenshot }) => {
   await page.getByLabel('Handle').fill('ana_outdoors');
   await expect(page.getByText('@ana_outdoors is available')).toBeVisible();
   await saveScreenshot('setup-complete');
+
+  await phone.setDevice({ network: 'unreachable' });
+  await findButton(page, 'Open the map').click();
+  await findButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await saveScreenshot('setup-failed');
 });
 
 test('suspended account', async ({ page, phone, saveScreenshot }) => {
@@ -66,6 +99,10 @@ test('edit profile', async ({ page, phone, saveScreenshot }) => {
   await saveScreenshot('edit-profile-photo-menu');
 
   await findButton(page, 'Remove photo').click();
+  await page.getByLabel('Handle').fill('ana outdoors');
+  await page.getByText('Use only letters').waitFor();
+  await saveScreenshot('edit-profile-invalid');
+
   await page.getByLabel('Handle').fill('ana_outdoors');
   await page.getByText('@ana_outdoors is available').waitFor();
   await findButton(page, 'Back').click();

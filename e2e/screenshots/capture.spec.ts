@@ -1,5 +1,11 @@
 import type { DeviceSettings } from '../../dev/deviceSettings';
-import { API_URL, expect, signInSeededMember, test } from '../support';
+import {
+  API_URL,
+  expect,
+  createMember,
+  signInSeededMember,
+  test,
+} from '../support';
 import {
   holdShutter,
   openCamera,
@@ -14,6 +20,7 @@ const LOCATION_PROBLEMS: [string, Partial<DeviceSettings>, string][] = [
   ['mocked', { gps: 'mocked' }, 'Your location is simulated'],
   ['denied', { locationPermission: 'denied' }, 'Location access is off'],
   ['approximate', { locationPermission: 'approximate' }, 'Precise location is'],
+  ['not-asked', { locationPermission: 'requestable' }, 'Allow location'],
 ];
 
 test('camera', async ({ page, phone, saveScreenshot }) => {
@@ -162,6 +169,35 @@ test('upload queue', async ({ page, phone, saveScreenshot }) => {
   await phone.setAirplaneMode(true);
   await page.getByText("1 spot didn't post").hover();
   await saveScreenshot('queue-failed');
+
+  await page.getByText("1 spot didn't post").click();
+  for (let count = 3; count > 0; count--) {
+    await expect(findButton(page, 'Discard')).toHaveCount(count);
+    await findButton(page, 'Discard').first().click();
+    await page
+      .getByLabel(/^Discard this/)
+      .getByText('Discard', { exact: true })
+      .click();
+  }
+  await page.getByText('Nothing left to post').waitFor();
+  await saveScreenshot('queue-empty');
+});
+
+test('video in processing', async ({ page, phone, saveScreenshot }) => {
+  // The server transcodes only a clip that the phone failed to compress.
+  await page.route(/\/spots(\/[\w-]+)?$/, async route => {
+    const response = await route.fetch();
+    const spot = await response.json();
+    await route.fulfill({ response, json: { ...spot, status: 'uploading' } });
+  });
+  await phone.launch({ member: await createMember('newcomer') });
+  await openCamera(page);
+  await holdShutter(page);
+  await page.mouse.up();
+  await postFirstSpot(page);
+  await page.getByText('Processing video…').waitFor({ timeout: 60_000 });
+  await saveScreenshot('queue-processing');
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('profile photo camera', async ({ page, phone, saveScreenshot }) => {

@@ -1,13 +1,16 @@
-import type { Page } from '@playwright/test';
 import type { DeviceSettings } from '../../dev/deviceSettings';
-import { expect, LINCOLN_PARK, signInSeededMember, test } from '../support';
+import {
+  expect,
+  LINCOLN_PARK,
+  queryDatabase,
+  signInSeededMember,
+  test,
+} from '../support';
+import { findButton } from '../support/locators';
 import type { Phone } from '../support/phone';
 
 const CITY_CAMERA = { center: LINCOLN_PARK, zoom: 13.5 };
 const SPOTS_HERE = /spots? here$/;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
 
 async function launchMap(phone: Phone, device: Partial<DeviceSettings> = {}) {
   await phone.launch({ member: await signInSeededMember('trail_ana'), device });
@@ -21,7 +24,7 @@ async function moveToCity(phone: Phone) {
 
 test('globe', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone);
-  await expect(getButton(page, SPOTS_HERE)).toBeVisible();
+  await expect(findButton(page, SPOTS_HERE)).toBeVisible();
   await saveScreenshot('map-globe');
 
   // The seed has fewer than 500 spots.
@@ -30,7 +33,7 @@ test('globe', async ({ page, phone, saveScreenshot }) => {
     const { items } = await response.json();
     await route.fulfill({ response, json: { items, isCapped: true } });
   });
-  await getButton(page, 'Show satellite view').click();
+  await findButton(page, 'Show satellite view').click();
   await phone.moveMap({ center: { lat: 25, lng: 35 }, zoom: 1.4 });
   await page.getByRole('radio', { name: 'Month' }).click();
   await expect(page.getByText('Zoom in to see more.')).toBeVisible();
@@ -39,12 +42,12 @@ test('globe', async ({ page, phone, saveScreenshot }) => {
 
 test('city and list', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone);
-  await getButton(page, 'Show my location').click();
+  await findButton(page, 'Show my location').click();
   await expect(page.getByLabel('Your location')).toBeVisible();
   await moveToCity(phone);
   await saveScreenshot('map-city');
 
-  await getButton(page, SPOTS_HERE).click();
+  await findButton(page, SPOTS_HERE).click();
   await saveScreenshot('map-spots-in-view');
 });
 
@@ -60,17 +63,17 @@ test('custom range', async ({ page, phone, saveScreenshot }) => {
 
   await page.getByRole('tab', { name: /^From,/ }).click();
   await phone.pickDate('2024-12-28');
-  await getButton(page, 'Apply').click();
-  await expect(getButton(page, 'Show all time')).toBeVisible();
+  await findButton(page, 'Apply').click();
+  await expect(findButton(page, 'Show all time')).toBeVisible();
   await saveScreenshot('map-empty');
 });
 
 test('own spots', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, 'View on map').click();
+  await findButton(page, 'View on map').click();
   await expect(page.getByText('Only your spots')).toBeVisible();
-  await expect(getButton(page, SPOTS_HERE)).toBeVisible();
+  await expect(findButton(page, SPOTS_HERE)).toBeVisible();
   await saveScreenshot('map-own-spots');
 });
 
@@ -108,13 +111,24 @@ test('tile failure', async ({ page, phone, saveScreenshot }) => {
 
 test('missing token', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone, { map: 'token_missing' });
-  await expect(getButton(page, SPOTS_HERE)).toBeVisible();
+  await expect(findButton(page, SPOTS_HERE)).toBeVisible();
   await saveScreenshot('map-token-missing');
 });
 
 test('location denied', async ({ page, phone, saveScreenshot }) => {
   await launchMap(phone, { locationPermission: 'denied' });
-  await getButton(page, 'Show my location').click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await findButton(page, 'Show my location').click();
+  await expect(findButton(page, 'Open Settings')).toBeVisible();
   await saveScreenshot('map-location-denied');
+});
+
+test('no spots at all', async ({ page, phone, saveScreenshot }) => {
+  await queryDatabase("UPDATE spots SET status = 'deleted'");
+  await launchMap(phone);
+  await findButton(page, 'Post a spot').waitFor();
+  await saveScreenshot('map-empty-world');
+
+  await moveToCity(phone);
+  await findButton(page, 'Zoom out').waitFor();
+  await saveScreenshot('map-empty-city');
 });

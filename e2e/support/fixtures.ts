@@ -6,6 +6,8 @@ import { Phone } from './phone';
 import { saveAuditedScreenshot } from './screenshot';
 import { restoreSnapshot } from './snapshot';
 
+const DEFAULT_FONT_SIZE_PX = 16;
+
 export interface PhoneOptions {
   /** The system's text size setting. */
   textSizePercent: number;
@@ -24,6 +26,15 @@ interface Fixtures extends PhoneOptions {
 
 export const test = baseTest.extend<Fixtures>({
   textSizePercent: [100, { option: true }],
+
+  /** The app has its own font scale. The server's pages follow the browser's default font size. */
+  async page({ page, textSizePercent }, provide) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: (DEFAULT_FONT_SIZE_PX * textSizePercent) / 100 },
+    });
+    await provide(page);
+  },
 
   cleanServerState: [
     async ({}, provide) => {

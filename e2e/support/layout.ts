@@ -62,7 +62,7 @@ function findUnreadableWords(): string[] {
     const { parentElement, textContent } = node;
     if (
       !parentElement?.checkVisibility({ opacityProperty: true }) ||
-      parentElement.closest('.maplibregl-marker')
+      parentElement.closest('.maplibregl-marker, .visually-hidden')
     ) {
       continue;
     }
