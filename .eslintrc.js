@@ -52,6 +52,15 @@ module.exports = {
     'import/extensions': ['.ts', '.tsx'],
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
+  rules: {
+    'import/order': [
+      'error',
+      {
+        alphabetize: { order: 'asc' },
+        groups: [['builtin', 'external'], 'parent', 'sibling'],
+      },
+    ],
+  },
   overrides: [
     {
       files: ['src/**/*.{ts,tsx}'],

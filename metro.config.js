@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
 /** These hold no app code, and change or are large enough to slow the file watcher. */
 const BLOCKED_DIRECTORIES = [

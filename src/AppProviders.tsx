@@ -8,14 +8,14 @@ import {
   SafeAreaProvider,
   type EdgeInsets,
 } from 'react-native-safe-area-context';
+import { StoredStateProvider } from './StoredStateProvider';
 import { CrashScreen } from './components/CrashScreen';
 import { ToastProvider } from './components/Toast';
-import type { AppConfig } from './config/appConfig';
 import { ConfigContext } from './config/ConfigContext';
+import type { AppConfig } from './config/appConfig';
 import { DeviceContext } from './device/DeviceContext';
 import type { DeviceServices } from './device/services';
 import { SpotLinkProvider } from './navigation/SpotLinkProvider';
-import { StoredStateProvider } from './StoredStateProvider';
 import { useTheme } from './styles/useTheme';
 
 export interface AppProps {

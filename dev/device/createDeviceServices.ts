@@ -6,9 +6,10 @@ import {
 import { MapMarker } from '../map/MapMarker';
 import { MapView } from '../map/MapView';
 import { getSettings } from '../settingsStore';
+import { DatePicker } from './DatePicker';
+import { VideoPlayer } from './VideoPlayer';
 import { camera } from './camera';
 import { compression } from './compression';
-import { DatePicker } from './DatePicker';
 import { createFileService } from './files';
 import { location } from './location';
 import { network } from './network';
@@ -21,7 +22,6 @@ import {
   share,
   socialSignIn,
 } from './system';
-import { VideoPlayer } from './VideoPlayer';
 
 export async function createDeviceServices(): Promise<DeviceServices> {
   return {

@@ -10,8 +10,8 @@ import {
 } from 'react';
 import type { MapViewProps } from '../../src/device/map';
 import { useSettings } from '../settingsStore';
-import { createMap } from './createMap';
 import { MapContext } from './MapMarker';
+import { createMap } from './createMap';
 import { getViewport, mountedMaps } from './mapRegistry';
 import { createBlankStyle, createStyle } from './style';
 

@@ -1,8 +1,8 @@
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { readText } from './checkSupport';
 
 const SOURCE_DIRECTORY = 'android/app/src/main';

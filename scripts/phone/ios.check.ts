@@ -1,9 +1,9 @@
+import { XMLValidator } from 'fast-xml-parser';
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import { XMLValidator } from 'fast-xml-parser';
 import plist from 'plist';
 import xcode from 'xcode';
 import { readText } from './checkSupport';

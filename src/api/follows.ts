@@ -11,8 +11,8 @@ import {
   type FollowListKind,
 } from './queryKeys';
 import type { Schemas } from './types';
-import type { User } from './users';
 import { useSerialMutation } from './useSerialMutation';
+import type { User } from './users';
 
 export interface Follow extends Pick<User, 'followerCount' | 'isFollowing'> {
   toggleFollow(): void;

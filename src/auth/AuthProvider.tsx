@@ -6,9 +6,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { QueryProvider } from '../api/QueryProvider';
 import { revokeToken } from '../api/auth';
 import { setApiCredentials } from '../api/client';
-import { QueryProvider } from '../api/QueryProvider';
 import { useDevice } from '../device/DeviceContext';
 import { useAppDispatch } from '../store/hooks';
 import { signedOut } from '../store/signedOut';

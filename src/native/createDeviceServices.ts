@@ -1,8 +1,9 @@
 import type { DeviceServices } from '../device/services';
+import { DatePicker } from './DatePicker';
+import { VideoPlayer } from './VideoPlayer';
 import type { BuildSettings } from './buildSettings';
 import { camera } from './camera/camera';
 import { createCrashReporting } from './crashReporting';
-import { DatePicker } from './DatePicker';
 import { compression } from './files/compression';
 import { files } from './files/files';
 import { createLinks } from './links';
@@ -14,7 +15,6 @@ import { permissions } from './permissions';
 import { share } from './share';
 import { createSocialSignIn } from './socialSignIn';
 import { secureStorage, storage } from './storage';
-import { VideoPlayer } from './VideoPlayer';
 
 /** Call once, before the first render: several libraries keep process-wide configuration. */
 export function createDeviceServices(settings: BuildSettings): DeviceServices {

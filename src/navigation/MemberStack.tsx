@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useOwnUser } from '../api/me';
-import { CapturePreviewScreen } from '../screens/camera/CapturePreviewScreen';
 import { usePushRegistration } from '../notifications/usePushRegistration';
 import { useRealtimeUpdates } from '../notifications/useRealtimeUpdates';
+import { CapturePreviewScreen } from '../screens/camera/CapturePreviewScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { FollowListScreen } from '../screens/profile/FollowListScreen';
 import { UserProfileScreen } from '../screens/profile/UserProfileScreen';

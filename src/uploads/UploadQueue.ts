@@ -3,8 +3,8 @@ import type { AppStore } from '../store/store';
 import { removeAccountRecords, type PendingUpload } from '../store/uploadQueue';
 import { CancellationQueue } from './CancellationQueue';
 import { CaptureStorage, type NewUpload } from './CaptureStorage';
-import { postUpload, type Attempt } from './postUpload';
 import { ProgressStore } from './ProgressStore';
+import { postUpload, type Attempt } from './postUpload';
 import { classifyFailure } from './retryPolicy';
 
 const TRANSCODE_POLL_INTERVAL_MS = 2000;

@@ -17,8 +17,8 @@ import {
   ProfileHeader,
   ProfileHeaderSkeleton,
 } from './components/ProfileHeader';
-import type { ProfileListProps } from './components/profileList';
 import { UserSpotGrid } from './components/UserSpotGrid';
+import type { ProfileListProps } from './components/profileList';
 
 const SECTIONS = ['Spots', 'Feed'] as const;
 

@@ -6,9 +6,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useOpenPage } from '../../hooks/useOpenPage';
 import { useTheme } from '../../styles/useTheme';
+import { OptionRow } from './components/OptionRow';
 import { PushSettings } from './components/PushSettings';
 import { SettingsGroup } from './components/SettingsGroup';
-import { OptionRow } from './components/OptionRow';
 import { SignOutDialog } from './components/SignOutDialog';
 
 const SAFETY_ROWS = [

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Sheet, type SheetHandle } from '../../components/Sheet';
-import { LeaveSpotContext } from './hooks/useSpotNavigation';
 import { SpotView } from './SpotView';
+import { LeaveSpotContext } from './hooks/useSpotNavigation';
 
 const SHEET_HEIGHT = 686;
 

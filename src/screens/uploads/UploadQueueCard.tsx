@@ -8,9 +8,9 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles/useTheme';
 import { usePendingUploads } from '../../uploads/UploadQueueProvider';
+import { UploadQueueSheet } from './UploadQueueSheet';
 import { UploadProgressBar } from './components/UploadProgressBar';
 import { UploadThumbnail } from './components/UploadThumbnail';
-import { UploadQueueSheet } from './UploadQueueSheet';
 import { summarizeQueue } from './uploadStatus';
 
 /** Summarises the queue and opens its list. Takes no space while the queue is empty. */

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorReply, NETWORK_FAILURE } from '../../fakes/server';
 import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
 import {

@@ -8,8 +8,8 @@ import { Spinner } from '../../../components/Spinner';
 import { useToast } from '../../../components/Toast';
 import { usePermission } from '../../../hooks/usePermission';
 import { useTheme } from '../../../styles/useTheme';
-import { SettingsGroup } from './SettingsGroup';
 import { OptionRow } from './OptionRow';
+import { SettingsGroup } from './SettingsGroup';
 import { SwitchIndicator } from './SwitchIndicator';
 
 const TITLE = 'Notifications';
