@@ -13,6 +13,8 @@ import type { Schemas } from './types';
 
 export type Spot = Schemas['Spot'];
 
+export const TRANSCODE_POLL_INTERVAL_MS = 2000;
+
 /** `data` is null for a spot that is deleted or hidden from the viewer. Lists take over the fetched counts. */
 export function useSpot(spotId: string): UseQueryResult<Spot | null> {
   const queryClient = useQueryClient();
@@ -30,6 +32,8 @@ export function useSpot(spotId: string): UseQueryResult<Spot | null> {
     },
     initialData: () => findCachedItem<Spot>(queryClient, SPOT_LISTS, spotId),
     staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'uploading' && TRANSCODE_POLL_INTERVAL_MS,
   });
 
   const fetchedSpot = query.isFetchedAfterMount ? query.data : null;

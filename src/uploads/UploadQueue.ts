@@ -1,3 +1,4 @@
+import { TRANSCODE_POLL_INTERVAL_MS } from '../api/spotDetail';
 import type { Schemas } from '../api/types';
 import type { AppStore } from '../store/store';
 import { removeAccountRecords, type PendingUpload } from '../store/uploadQueue';
@@ -6,8 +7,6 @@ import { CaptureStorage, type NewUpload } from './CaptureStorage';
 import { ProgressStore } from './ProgressStore';
 import { postUpload, type Attempt } from './postUpload';
 import { classifyFailure } from './retryPolicy';
-
-const TRANSCODE_POLL_INTERVAL_MS = 2000;
 
 interface UploadQueueOptions {
   userId: string;

@@ -15,24 +15,39 @@ interface SpotViewProps {
 export function SpotView({ spotId, onClose }: SpotViewProps): ReactElement {
   const spotQuery = useSpot(spotId);
   const { data: spot, error, isFetching, refetch } = spotQuery;
+  const goBack = { label: 'Go back', onPress: () => onClose() };
 
-  if (spot) {
-    return <SpotThread spot={spot} spotQuery={spotQuery} onRemoved={onClose} />;
-  }
-  return (
-    <ScrollableState>
-      {spot === null ? (
+  function renderState(): ReactElement {
+    if (spot === null) {
+      return (
         <EmptyState
           icon="map-marker-off-outline"
           title="Spot removed"
           description="This spot is no longer on the map."
-          action={{ label: 'Go back', onPress: () => onClose() }}
+          action={goBack}
         />
-      ) : error && !isFetching ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <SpotSkeleton />
-      )}
-    </ScrollableState>
+      );
+    }
+    if (spot?.status === 'uploading') {
+      return (
+        <EmptyState
+          icon="progress-clock"
+          title="Processing video"
+          description="It will show here as soon as it's ready."
+          action={goBack}
+        />
+      );
+    }
+    return error && !isFetching ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <SpotSkeleton />
+    );
+  }
+
+  return spot?.status === 'live' ? (
+    <SpotThread spot={spot} spotQuery={spotQuery} onRemoved={onClose} />
+  ) : (
+    <ScrollableState>{renderState()}</ScrollableState>
   );
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorReply, NETWORK_FAILURE } from '../../fakes/server';
 import { buildSpot, OWN_USER_ID, SPOT_ID } from '../../support/builders';
 import {
+  advanceTime,
   findButton,
   pressButton,
   selectMenuItem,
@@ -126,4 +127,17 @@ test('Retry restarts a video that failed to load', async () => {
   await pressButton('Retry');
 
   expect(screen.getByTestId('video-player')).toBeOnTheScreen();
+});
+
+test('a video in processing shows once it is live', async () => {
+  const { server } = await renderSpotDetail({
+    spot: buildSpot({ status: 'uploading' }),
+  });
+  await screen.findByText('Processing video');
+  expect(screen.queryByLabelText('Add a comment')).toBeNull();
+
+  server.routes[SPOT_ROUTE] = { data: buildSpot() };
+  await advanceTime(2000);
+
+  expect(await findButton('Share')).toBeVisible();
 });

@@ -5,8 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../styles/useTheme';
+import { formatDayAndTime } from '../../../utils/format';
 import { useSpotNavigation } from '../hooks/useSpotNavigation';
 import { SpotMenu } from './SpotMenu';
+
+const NOTABLE_POSTING_DELAY_MS = 60 * 60_000;
 
 interface SpotAuthorRowProps {
   spot: Spot;
@@ -22,6 +25,9 @@ export function SpotAuthorRow({
 }: SpotAuthorRowProps): ReactElement {
   const { tw } = useTheme();
   const { openProfile } = useSpotNavigation();
+  const postingDelayMs =
+    Date.parse(spot.createdAt) - Date.parse(spot.capturedAt);
+
   return (
     <View style={tw`flex-row items-center -mr-1.5`}>
       <Touchable
@@ -41,6 +47,11 @@ export function SpotAuthorRow({
           <AppText variant="caption" color="foreground-muted">
             {subtitle}
           </AppText>
+          {postingDelayMs > NOTABLE_POSTING_DELAY_MS && (
+            <AppText variant="caption" color="foreground-muted">
+              Taken {formatDayAndTime(new Date(spot.capturedAt))}
+            </AppText>
+          )}
         </View>
       </Touchable>
       <SpotMenu spot={spot} onRemoved={onRemoved} />

@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../styles/useTheme';
-import { formatCoordinate } from '../../../utils/format';
-import { describeSpotTime } from '../describeSpotTime';
+import { formatAge, formatCoordinate } from '../../../utils/format';
 import { SpotActions } from './SpotActions';
 import { SpotAuthorRow } from './SpotAuthorRow';
 import { SpotMedia, type SpotMediaProps } from './SpotMedia';
@@ -24,7 +23,7 @@ export const SpotCard = memo(function Card({
     <View role="article" style={tw`gap-2 px-4 pb-5`}>
       <SpotAuthorRow
         spot={spot}
-        subtitle={`${place} · ${describeSpotTime(spot, 'short')}`}
+        subtitle={`${place} · ${formatAge(spot.createdAt, 'short')}`}
       />
       <SpotMedia spot={spot} {...mediaProps} />
       <View style={tw`gap-2.5 mt-1`}>

@@ -33,9 +33,6 @@ export function SpotMedia({
 
   function renderFullMedia(): ReactElement {
     const onError = (): void => setHasFailed(true);
-    if (spot.status === 'uploading') {
-      return <StatusPill icon="progress-clock" text="Processing video" />;
-    }
     if (hasFailed) {
       return (
         <StatusPill

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import type { Spot } from '../../../api/spotDetail';
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../styles/useTheme';
-import { describeSpotTime } from '../describeSpotTime';
+import { formatAge } from '../../../utils/format';
 import { SpotActions } from './SpotActions';
 import { SpotAuthorRow } from './SpotAuthorRow';
 import { SpotMedia } from './SpotMedia';
@@ -31,7 +31,7 @@ export function SpotSummary({
     <View onLayout={onLayout} style={tw`gap-2 px-4 pb-2`}>
       <SpotAuthorRow
         spot={spot}
-        subtitle={describeSpotTime(spot, 'long')}
+        subtitle={formatAge(spot.createdAt, 'long')}
         onRemoved={onRemoved}
       />
       <View onLayout={onMediaLayout}>
