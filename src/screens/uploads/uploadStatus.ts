@@ -27,7 +27,8 @@ export function isInProgress({ state }: PendingUpload): boolean {
 export function canRetry(upload: PendingUpload): boolean {
   return (
     !isInProgress(upload) &&
-    !PERMANENT_ERROR_CODES.includes(upload.errorCode ?? '')
+    upload.errorCode !== null &&
+    !PERMANENT_ERROR_CODES.includes(upload.errorCode)
   );
 }
 
