@@ -69,7 +69,7 @@ test('profile setup', async ({ page, phone, saveScreenshot }) => {
 
   await phone.setDevice({ network: 'unreachable' });
   await findButton(page, 'Open the map').click();
-  await findButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await expect(findButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
   await saveScreenshot('setup-failed');
 });
 
@@ -112,7 +112,7 @@ test('edit profile', async ({ page, phone, saveScreenshot }) => {
   await findButton(page, 'Keep editing').click();
   await phone.setDevice({ network: 'unreachable' });
   await findButton(page, 'Save').click();
-  await findButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await expect(findButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
   await saveScreenshot('edit-profile-failed');
 
   await phone.setDevice({ network: 'online' });

@@ -71,6 +71,6 @@ test('longest content', async ({ page, phone, saveScreenshot }) => {
   await openTab(page, 'Profile');
   await openTab(page, 'Feed');
   await page.getByRole('article').first().waitFor();
-  await scrollDown(page, 280);
+  await scrollDown(page, 256);
   await saveScreenshot('profile-feed-longest');
 });

@@ -101,7 +101,7 @@ test('export', async ({ page, phone, saveScreenshot }) => {
   await submitWithoutResponse(phone, 'E-mail me a link');
   await saveScreenshot('settings-export-submitting');
 
-  await findButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await expect(findButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
   await saveScreenshot('settings-export-failed');
 });
 
@@ -113,6 +113,8 @@ test('account deletion', async ({ page, phone, saveScreenshot }) => {
   await saveScreenshot('settings-deletion-submitting');
 
   await expect(findButton(page, 'Delete my account')).toBeEnabled();
-  await findButton(page, 'Delete my account').scrollIntoViewIfNeeded();
+  await expect(findButton(page, 'Delete my account')).toBeInViewport({
+    ratio: 1,
+  });
   await saveScreenshot('settings-deletion-failed');
 });

@@ -42,6 +42,7 @@ export function UserSpotGrid({
   const openSpot = useOpenSpot();
   const openTab = useOpenTab();
   const isViewer = userId === useUserId();
+  const hasHeader = Boolean(listProps.ListHeaderComponent);
   useRefreshOnFocus(buildUserListKey(userId, 'spots'));
 
   return (
@@ -54,7 +55,7 @@ export function UserSpotGrid({
       empty={
         isViewer ? (
           <EmptyState
-            isBelowTallHeader
+            isBelowTallHeader={hasHeader}
             icon="camera-outline"
             title="Your spots will show here."
             action={{
@@ -64,6 +65,7 @@ export function UserSpotGrid({
           />
         ) : (
           <EmptyState
+            isBelowTallHeader={hasHeader}
             icon="map-marker-outline"
             title="No spots yet."
             description="Their followers see new ones in the feed."

@@ -60,6 +60,7 @@ export function ReportForm({
           multiline
           placeholder="Anything that helps us understand"
           characterLimit={REPORT_NOTE_MAX_LENGTH}
+          readOnly={isSending}
           value={note}
           error={noteError}
           message={{
