@@ -33,6 +33,10 @@ def test_code_signs_in_a_new_account_without_a_profile(client, request_code):
     assert response.json["user"] is None
 
 
+def test_codes_differ_between_requests(request_code):
+    assert len({request_code() for _ in range(3)}) > 1
+
+
 @pytest.mark.parametrize("email", ["Trail_Ana@Example.com", " trail_ana@example.com\n"])
 def test_case_and_whitespace_in_the_address_give_the_same_account(client, request_code, ana, email):
     response = verify_code(client, request_code(email), email)

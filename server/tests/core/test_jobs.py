@@ -49,6 +49,21 @@ def test_every_slow_task_name_is_a_task(app):
     assert app.extensions["slow_task_names"] <= get_celery_app(app).tasks.keys()
 
 
+@pytest.mark.parametrize(
+    "task_name",
+    [
+        "core.republish_overdue_jobs",
+        "auth.delete_expired_credentials",
+        "media.remove_expired_media",
+        "account_data.delete_expired_exports",
+    ],
+)
+def test_maintenance_task_is_scheduled(app, task_name):
+    celery_app = get_celery_app(app)
+
+    assert celery_app.conf.beat_schedule[task_name]["task"] in celery_app.tasks
+
+
 def test_arguments_do_not_reach_redis(app, settings):
     commit_job(app, "test.task", "ana@example.com")
 

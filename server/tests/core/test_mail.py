@@ -1,6 +1,6 @@
 import pytest
 
-from hereabouts.core import circuit_breaker
+from hereabouts.core import circuit_breaker, mail
 
 REFUSED_ADDRESS = "refused@example.com"
 
@@ -66,3 +66,10 @@ def test_non_ascii_address_is_refused_by_a_server_without_smtputf8(
     monkeypatch.setitem(smtp_server.SMTP_kwargs, "enable_SMTPUTF8", False)
 
     assert request_code(client, "josé@example.com").json["code"] == "email_refused"
+
+
+def test_remote_server_without_tls_receives_no_mail(client, inbox, monkeypatch):
+    monkeypatch.setattr(mail, "LOOPBACK_HOSTS", ())
+
+    assert request_code(client, "cara@example.com").status_code == 503
+    assert list(inbox) == []

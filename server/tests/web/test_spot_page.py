@@ -34,6 +34,13 @@ def test_page_shows_the_photo(client, spot):
     )
 
 
+def test_page_shows_a_map_snapshot(client, spot):
+    sources = Page(client.get(spot["shareUrl"])).list_attribute_values("img", "src")
+    [snapshot_url] = [source for source in sources if "/snapshots/" in source]
+
+    assert client.get(snapshot_url).mimetype.startswith("image/")
+
+
 def test_page_of_a_video_spot_has_a_player(client, spot, update_rows):
     update_rows(Spot, media_type=MediaType.VIDEO)
 
