@@ -27,7 +27,8 @@ main {
 }
 
 h1 {
-  font-size: 1.75rem;
+  /* With large text on a narrow screen, a word must still fit on a line. */
+  font-size: min(1.75rem, 14vw);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
