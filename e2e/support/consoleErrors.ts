@@ -3,6 +3,9 @@ import type { BrowserContext } from '@playwright/test';
 /** The browser logs every 4xx response, although the app handles it and a phone logs nothing. */
 const CLIENT_ERROR_RESPONSE = /^Failed to load resource: .* status of 4\d\d/;
 
+/** twrnc only warns, and drops the style. */
+const INVALID_CLASS_WARNING = /unknown or invalid utility/;
+
 const REACT_NATIVE_WEB_ERRORS = [
   // Its TouchableWithoutFeedback, which react-native-modal renders, reads `element.ref`.
   /^Accessing element\.ref was removed in React 19/,
@@ -20,7 +23,10 @@ export class ConsoleErrors {
 
   watch(context: BrowserContext): void {
     context.on('console', message => {
-      if (message.type() === 'error') {
+      if (
+        message.type() === 'error' ||
+        INVALID_CLASS_WARNING.test(message.text())
+      ) {
         this.messages.push(`${message.text()} (${message.location().url})`);
       }
     });

@@ -70,6 +70,8 @@ export const TEXT_STYLES = {
 
 export const MOTION_DURATION_MS = 220;
 
+const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.14)';
+
 function createTheme(colorScheme: ColorScheme, colors: Theme['colors']): Theme {
   const tw = create({
     theme: {
@@ -86,11 +88,15 @@ function createTheme(colorScheme: ColorScheme, colors: Theme['colors']): Theme {
     plugins: [
       plugin(({ addUtilities }) =>
         addUtilities({
-          floating: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.14)' },
-          // The border separates a dark control from dark tiles, where a shadow cannot.
-          'map-control': `bg-surface floating ${
-            colorScheme === 'dark' ? 'border border-border' : ''
-          }`,
+          floating: { boxShadow: FLOATING_SHADOW },
+          // A list of classes cannot name another custom utility, so this one is an object.
+          'map-control': {
+            backgroundColor: colors.surface,
+            boxShadow: FLOATING_SHADOW,
+            // The border separates a dark control from dark tiles, where a shadow cannot.
+            borderColor: colors.border,
+            borderWidth: colorScheme === 'dark' ? 1 : 0,
+          },
           'marker-shadow': { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)' },
         }),
       ),
