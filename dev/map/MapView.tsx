@@ -78,7 +78,8 @@ export function MapView({
 
   useImperativeHandle(ref, () => ({
     moveCamera({ center, zoom }, duration) {
-      mapRef.current?.flyTo({ center, zoom, duration });
+      // A map that was hidden still has its default size, which would offset the centre.
+      mapRef.current?.resize().flyTo({ center, zoom, duration });
     },
   }));
 
