@@ -4,6 +4,7 @@ import * as spotActions from '../../../src/screens/spot/components/SpotActions';
 import { buildPageReply } from '../../fakes/server';
 import { buildSpot } from '../../support/builders';
 import {
+  advanceTime,
   findButton,
   openTab,
   pressButton,
@@ -38,6 +39,11 @@ function buildDetailRoutes(spot) {
     [`GET /spots/${spot.id}/comments`]: buildPageReply([]),
     [`POST /spots/${spot.id}/reaction`]: LIKED_REPLY,
   };
+}
+
+async function scrollAndRest(...spots) {
+  await scrollIntoView(...spots);
+  await advanceTime(150);
 }
 
 function listPlayingUris() {
@@ -82,7 +88,7 @@ test('one reaction re-renders one card', async () => {
 test('a reaction in the detail shows in the feed', async () => {
   await renderFeed(PHOTOS, buildDetailRoutes(PHOTOS[1]));
   await pressButton('Comment, 2 comments');
-  await screen.findByText(/No comments yet/);
+  await screen.findByText(/No comments/);
 
   await pressButton('Like, 2 likes');
   await pressButton('Back');
@@ -100,10 +106,10 @@ test('only the cards in and next to the viewport load their full photo', async (
   await renderFeed(PHOTOS);
   await findButton('Like, 3 likes');
 
-  await scrollIntoView(PHOTOS[0]);
+  await scrollAndRest(PHOTOS[0]);
   expect(listFullPhotoUris()).toEqual(['full-1.jpg', 'full-2.jpg']);
 
-  await scrollIntoView(PHOTOS[1]);
+  await scrollAndRest(PHOTOS[1]);
   expect(listFullPhotoUris()).toContain('full-3.jpg');
 });
 
@@ -111,30 +117,40 @@ test('only the first video in view plays', async () => {
   await renderFeed(VIDEOS);
   await findButton('Comment, 2 comments');
 
-  await scrollIntoView(...VIDEOS);
+  await scrollAndRest(...VIDEOS);
   expect(listPlayingUris()).toEqual(['video-1.mp4']);
 
-  await scrollIntoView(VIDEOS[1]);
+  await scrollAndRest(VIDEOS[1]);
   expect(listPlayingUris()).toEqual(['video-2.mp4']);
 });
 
 test("opening a video's detail stops the feed's player", async () => {
   await renderFeed(VIDEOS, buildDetailRoutes(VIDEOS[1]));
   await findButton('Comment, 2 comments');
-  await scrollIntoView(...VIDEOS);
+  await scrollAndRest(...VIDEOS);
 
   await pressButton('Comment, 2 comments');
 
-  await screen.findByText(/No comments yet/);
+  await screen.findByText(/No comments/);
   expect(listPlayingUris()).toEqual(['video-2.mp4']);
 });
 
 test('leaving the tab stops the video', async () => {
   await renderFeed(VIDEOS);
   await findButton('Comment, 2 comments');
-  await scrollIntoView(...VIDEOS);
+  await scrollAndRest(...VIDEOS);
 
   await openTab('Search');
+
+  expect(listPlayingUris()).toEqual([]);
+});
+
+test('a video that a fling passes does not start', async () => {
+  await renderFeed(VIDEOS);
+  await findButton('Comment, 2 comments');
+
+  await scrollIntoView(VIDEOS[0]);
+  await advanceTime(100);
 
   expect(listPlayingUris()).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { FEED_KEY } from '../../../api/queryKeys';
 import type { Spot } from '../../../api/spotDetail';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOpenSpot } from '../../../hooks/useOpenSpot';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useRefreshOnFocus } from '../../../hooks/useRefreshOnFocus';
@@ -13,12 +14,14 @@ import { SpotCard } from '../../spot/components/SpotCard';
 import { SpotSkeleton } from '../../spot/components/SpotSkeleton';
 import type { ProfileListProps } from './profileList';
 
-const VIEWABILITY = {
-  // Relative to the viewport, because a card with large text can be more than twice its height.
-  viewAreaCoveragePercentThreshold: 30,
-  // The cards that a fling passes load neither a photo nor a video.
-  minimumViewTime: 150,
-};
+/** Relative to the viewport, because a card with large text can be more than twice its height. */
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 30 };
+
+/**
+ * The cards that a fling passes load neither a photo nor a video. The list's own `minimumViewTime`
+ * reports no items if the data changes meanwhile, which would restart the video.
+ */
+const SETTLE_DELAY_MS = 150;
 
 /** A card is about one screen high, so the defaults would mount twenty. */
 const RENDER_WINDOW = { initialNumToRender: 3, windowSize: 9 };
@@ -27,11 +30,12 @@ export function Feed(listProps: ProfileListProps): ReactElement {
   const query = useFeed();
   const spots = useMemo(() => listItems(query.data), [query.data]);
   const { visibleIds, onViewableItemsChanged } = useVisibleIds();
+  const settledIds = useDebouncedValue(visibleIds, SETTLE_DELAY_MS);
   const openSpot = useOpenSpot();
   const openTab = useOpenTab();
   useRefreshOnFocus(FEED_KEY);
 
-  const isVisible = (spot: Spot): boolean => visibleIds.includes(spot.id);
+  const isVisible = (spot: Spot): boolean => settledIds.includes(spot.id);
   const playingSpot = spots.find(
     spot => spot.mediaType === 'video' && isVisible(spot),
   );
