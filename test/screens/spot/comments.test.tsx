@@ -208,3 +208,9 @@ test("the spot's owner deletes another user's comment", async () => {
   );
   expect(await findButton('Comment, 0 comments')).toBeVisible();
 });
+
+test('a spot whose comments are all hidden does not claim to have none', async () => {
+  await renderSpotDetail({ spot: buildSpot({ commentCount: 3 }) });
+
+  expect(await screen.findByText('No comments to show.')).toBeVisible();
+});

@@ -80,7 +80,10 @@ export function SpotThread({
           >
             <Icon name="comment-outline" size={20} color="foreground-muted" />
             <AppText color="foreground-muted" style={tw`shrink`}>
-              No comments yet. Be the first.
+              {/* The count includes comments that are hidden from the viewer. */}
+              {spot.commentCount > 0
+                ? 'No comments to show.'
+                : 'No comments yet. Be the first.'}
             </AppText>
           </View>
         }
