@@ -23,6 +23,8 @@ export function useOwnUser(): UseQueryResult<OwnUser> {
     queryKey: OWN_USER_KEY,
     queryFn: fetchOwnUser,
     meta: { isPersistent: true },
+    // No event reports a new follower, so each visit to the profile reloads the counts.
+    staleTime: 0,
   });
 }
 
