@@ -39,6 +39,7 @@ export function ConfirmDialog({
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isConfirmedRef = useRef(false);
+  const isShownRef = useRef(false);
 
   async function confirmAction(): Promise<void> {
     setIsConfirming(true);
@@ -75,7 +76,11 @@ export function ConfirmDialog({
       deviceWidth={width}
       deviceHeight={height}
       onBackButtonPress={cancelAction}
-      onBackdropPress={cancelAction}
+      // The second tap of a double tap on the opening button lands on the backdrop.
+      onBackdropPress={() => isShownRef.current && cancelAction()}
+      onModalShow={() => {
+        isShownRef.current = true;
+      }}
       onModalHide={() => onClosed(isConfirmedRef.current)}
       style={tw`mx-6 my-12 items-center`}
     >
