@@ -120,3 +120,15 @@ test('a profile photo from the camera is saved', async ({ page, phone }) => {
     photoUrl: expect.stringContaining('/media/'),
   });
 });
+
+test('submitting an empty profile focuses the handle', async ({
+  page,
+  phone,
+}) => {
+  await phone.launch();
+  await signInWithCode(page, 'ana@example.com');
+
+  await findButton(page, 'Open the map').click();
+
+  await expect(page.getByLabel('Handle')).toBeFocused();
+});

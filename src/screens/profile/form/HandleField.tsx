@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import type { UseControllerReturn } from 'react-hook-form';
 import { useHandleAvailability } from '../../../api/me';
 import { AppText } from '../../../components/AppText';
 import type { FieldMessageProps } from '../../../components/FieldMessage';
@@ -18,11 +18,12 @@ const CHECK_DELAY_MS = 300;
 type Availability = 'available' | 'checking' | 'taken' | 'unknown';
 
 interface HandleFieldProps {
-  form: UseFormReturn<ProfileValues>;
+  controller: UseControllerReturn<ProfileValues, 'handle'>;
   /** Shown while there is nothing to report. */
   hint: string;
   isLocked: boolean;
   isSaving: boolean;
+  onSubmitEditing(): void;
 }
 
 /** A failed check gives `unknown`, which blocks nothing: the server checks again on save. */
@@ -42,17 +43,13 @@ function useAvailability(handle: string | null): Availability {
 }
 
 export function HandleField({
-  form,
+  controller: { field, fieldState, formState },
   hint,
   isLocked,
   isSaving,
+  onSubmitEditing,
 }: HandleFieldProps): ReactElement {
   const { tw } = useTheme();
-  const { field, fieldState, formState } = useController({
-    control: form.control,
-    name: 'handle',
-    rules: { validate: findHandleError },
-  });
   const handle = normalizeHandle(field.value);
   const needsCheck =
     handle !== formState.defaultValues?.handle && !findHandleError(handle);
@@ -77,14 +74,17 @@ export function HandleField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="next"
-      readOnly={isLocked || isSaving}
+      readOnly={isLocked}
       value={field.value}
       error={error}
       message={message}
       style={isLocked && tw`text-foreground-muted`}
-      onChangeText={text => field.onChange(text.replace(/^\s*@/, ''))}
+      // Not `readOnly`: on Android the field could then not take the focus when the save fails.
+      onChangeText={text =>
+        !isSaving && field.onChange(text.replace(/^\s*@/, ''))
+      }
       onBlur={field.onBlur}
-      onSubmitEditing={() => form.setFocus('displayName')}
+      onSubmitEditing={onSubmitEditing}
       leading={
         <AppText aria-hidden color="foreground-muted" style={tw`text-[16px]`}>
           @

@@ -5,7 +5,7 @@ import {
   BIO_MAX_LENGTH,
   DISPLAY_NAME_MAX_LENGTH,
 } from '../../../config/limits';
-import { findLengthError } from '../../../utils/validation';
+import { findHandleError, findLengthError } from '../../../utils/validation';
 import { HandleField } from './HandleField';
 import { PhotoField } from './PhotoField';
 import type { ProfileForm } from './useProfileForm';
@@ -30,6 +30,12 @@ export function ProfileFields({
 }: ProfileFieldsProps): ReactElement {
   const { control } = form;
   const photo = useController({ control, name: 'photoUrl' });
+  // A failed validation focuses the first invalid field in this order.
+  const handle = useController({
+    control,
+    name: 'handle',
+    rules: { validate: findHandleError },
+  });
   const displayName = useController({
     control,
     name: 'displayName',
@@ -50,10 +56,11 @@ export function ProfileFields({
         onChange={photo.field.onChange}
       />
       <HandleField
-        form={form}
+        controller={handle}
         hint={handleHint}
         isLocked={isHandleLocked}
         isSaving={saving.isPending}
+        onSubmitEditing={() => form.setFocus('displayName')}
       />
       <TextField
         ref={displayName.field.ref}
@@ -61,7 +68,7 @@ export function ProfileFields({
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
-        readOnly={saving.isPending}
+        editable={!saving.isPending}
         value={displayName.field.value}
         error={displayName.fieldState.error?.message}
         onChangeText={displayName.field.onChange}
@@ -73,7 +80,7 @@ export function ProfileFields({
         isOptional
         multiline
         characterLimit={BIO_MAX_LENGTH}
-        readOnly={saving.isPending}
+        editable={!saving.isPending}
         value={bio.field.value}
         error={bio.fieldState.error?.message}
         onChangeText={bio.field.onChange}

@@ -71,18 +71,16 @@ export function useProfileForm(
         bio: values.bio.trim(),
         photoMediaId: await uploadChangedPhoto(values.photoUrl),
       }),
+    onError: error => {
+      if (isHandleError(error)) {
+        form.setError(
+          'handle',
+          { message: describeError(error) },
+          { shouldFocus: true },
+        );
+      }
+    },
   });
-
-  // An effect, because the field cannot take the focus while it is read-only for the request.
-  useEffect(() => {
-    if (isHandleError(saving.error)) {
-      form.setError(
-        'handle',
-        { message: describeError(saving.error) },
-        { shouldFocus: true },
-      );
-    }
-  }, [form, saving.error]);
 
   return { form, saving };
 }
