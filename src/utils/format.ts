@@ -39,7 +39,7 @@ export function formatDayAndTime(date: Date): string {
   return format(date, 'd MMM yyyy, HH:mm');
 }
 
-/** "2 hours ago" or "2 h"; the date after a week. */
+/** "2 hours ago" or "2 h", with a non-breaking space; the date after a week. */
 export function formatAge(
   timestamp: string,
   style: 'long' | 'short',
@@ -57,7 +57,7 @@ export function formatAge(
   const count = Math.floor(ageMs / unit.durationMs);
   return style === 'long'
     ? `${formatQuantity(count, unit.name)} ago`
-    : `${count} ${unit.symbol}`;
+    : `${count}\u00A0${unit.symbol}`;
 }
 
 /** "0:12". */

@@ -49,7 +49,7 @@ export function UploadRow({
           </AppText>
         )}
         <View style={tw`flex-row flex-wrap gap-2 mt-2`}>
-          {canRetry(upload) && (
+          {canRetry(upload) && (isOnline || isFailed) && (
             <Button
               label="Retry"
               size="pill"
