@@ -97,7 +97,7 @@ test('being harassed, then blocking, reporting and deleting the account', async 
     await expect(page.getByText('Shared links stay public')).toBeVisible();
     await findButton(page, 'Block').click();
 
-    await expect(page.getByText('No comments yet.')).toBeVisible();
+    await expect(page.getByText('No comments to show.')).toBeVisible();
     await expect(page.getByText('I know your street.')).toHaveCount(0);
     await expect(
       ben.call('POST', `/spots/${spot.id}/comments`, { text: 'Hello?' }),
