@@ -121,3 +121,22 @@ test('edit profile', async ({ page, phone, saveScreenshot }) => {
   await page.getByText('You can change your handle again on').waitFor();
   await saveScreenshot('edit-profile-handle-locked');
 });
+
+test('edit profile without the account', async ({
+  page,
+  phone,
+  saveScreenshot,
+}) => {
+  const ana = await signInSeededMember('trail_ana');
+  const spot = await ana.postSpot();
+  await page.route('**/me', () => {});
+  // The Profile tab offers Edit profile only once the account has loaded; the public profile does not wait.
+  await phone.launch({ member: ana, link: spot.shareUrl });
+  await findButton(page, /^@trail_ana/).click();
+  await findButton(page, 'Edit profile').click();
+  await page.getByRole('progressbar').waitFor();
+  await saveScreenshot('edit-profile-loading');
+
+  await page.getByText("Couldn't load this").waitFor();
+  await saveScreenshot('edit-profile-error');
+});

@@ -66,9 +66,12 @@ for (const { network, state } of [
     await openSettings(page);
     await saveScreenshot(`settings-${state}`);
 
-    // Edit profile and Delete account show the same states, from the same component.
     await findButton(page, 'Download my data').click();
     await saveScreenshot(`settings-export-${state}`);
+
+    await findButton(page, 'Back').click();
+    await findButton(page, 'Delete account').click();
+    await saveScreenshot(`settings-deletion-${state}`);
   });
 }
 
